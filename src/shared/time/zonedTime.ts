@@ -1,0 +1,75 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { memoize } from 'es-toolkit/function';
+
+// The date-fns time zone packages build a Date in the device's zone, which shifts times that the
+// device's own daylight saving skips. Intl has no such step.
+
+/** What a clock and a calendar show in some time zone: `YYYY-MM-DD` and `HH:mm`. */
+export interface WallTime {
+  date: string;
+  time: string;
+}
+
+const getFormatter = memoize(
+  (timeZone: string): Intl.DateTimeFormat =>
+    new Intl.DateTimeFormat('en-GB', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      hourCycle: 'h23',
+    }),
+);
+
+export function isValidTimeZone(timeZone: string): boolean {
+  try {
+    getFormatter(timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function toWallTime(instant: Date | string | number, timeZone: string): WallTime {
+  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
+  const { year, month, day, hour, minute } = Object.fromEntries(
+    parts.map((part) => [part.type, part.value]),
+  );
+  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+}
+
+function parseAsUtcMs({ date, time }: WallTime): number {
+  return Date.parse(`${date}T${time}:00Z`);
+}
+
+function getOffsetMs(instantMs: number, timeZone: string): number {
+  const minuteStartMs = Math.floor(instantMs / millisecondsInMinute) * millisecondsInMinute;
+  return parseAsUtcMs(toWallTime(minuteStartMs, timeZone)) - minuteStartMs;
+}
+
+function listCandidateInstantsMs(wallTime: WallTime, timeZone: string): [number, number] {
+  const utcMs = parseAsUtcMs(wallTime);
+  return [
+    utcMs - getOffsetMs(utcMs - millisecondsInDay, timeZone),
+    utcMs - getOffsetMs(utcMs + millisecondsInDay, timeZone),
+  ];
+}
+
+/**
+ * Returns the instant at which `timeZone` shows `wallTime`: null for a time that daylight saving
+ * skips, and the first occurrence of one that it repeats.
+ */
+export function toInstant(wallTime: WallTime, timeZone: string): string | null {
+  const instantMs = listCandidateInstantsMs(wallTime, timeZone).find(
+    (candidateMs) => parseAsUtcMs(toWallTime(candidateMs, timeZone)) === parseAsUtcMs(wallTime),
+  );
+  return instantMs === undefined ? null : new Date(instantMs).toISOString();
+}
+
+/** Returns the first instant of `date` in `timeZone`, also where daylight saving skips midnight. */
+export function getStartOfDay(date: string, timeZone: string): Date {
+  const midnight = { date, time: '00:00' };
+  return new Date(toInstant(midnight, timeZone) ?? listCandidateInstantsMs(midnight, timeZone)[0]);
+}
