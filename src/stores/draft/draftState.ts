@@ -1,0 +1,54 @@
+import type { StoreApi } from 'zustand/vanilla';
+import type { SaveState } from '@/intake/autosave/saveState';
+import type { DraftEvaluation } from '@/intake/draft/evaluateDraft';
+import type { Photo } from '@/shared/model/media';
+import type { ProcedureState } from '@/shared/model/options';
+import type { FamilyMember, ServiceContent } from '@/shared/model/serviceContent';
+import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
+import type { Signature } from '@/shared/model/signature';
+import type { ServiceStatus } from '@/shared/model/status';
+import type { WizardStep } from '@/shared/model/steps';
+import type { ValidationError } from '@/shared/model/validationError';
+import type { RuleSet } from '@/shared/rules/ruleSet';
+
+export interface DraftState {
+  localId: string;
+  /** Set, with `baseContent`, on an edit draft. */
+  remoteId: string | null;
+  baseContent: ServiceContent | null;
+  status: ServiceStatus;
+  draft: ServiceDraft;
+  ruleSet: RuleSet;
+  evaluation: DraftEvaluation;
+  /** The office's messages whose fields have not changed since. */
+  officeErrors: ValidationError[];
+  saveState: SaveState;
+  step: WizardStep;
+}
+
+/** An edit applies at once and is saved by autosave. It is ignored while the service is read-only. */
+export interface DraftActions {
+  setFields: (values: Partial<DraftFields>) => void;
+  setProcedureState: (code: string, state: ProcedureState) => void;
+  setProcedureNote: (code: string, note: string) => void;
+  /** Adds `member`, or replaces the member with the same id. */
+  saveFamilyMember: (member: FamilyMember) => void;
+  /** Also removes the member's signature. */
+  removeFamilyMember: (memberId: string) => void;
+  /** Replaces the signer's previous signature. */
+  addSignature: (signature: Signature, pngBytes: Uint8Array) => void;
+  setPhoto: (photo: Photo, jpegBytes: Uint8Array) => void;
+  removePhoto: () => void;
+  /** Returns null for an image that only the office holds. */
+  readMedia: (mediaId: string) => Promise<Uint8Array | null>;
+  goToStep: (step: WizardStep) => void;
+  /** Goes to the step of `field`, which then scrolls into view and takes the focus. */
+  openField: (field: string) => void;
+  /** Writes pending changes now. Returns whether everything is saved. */
+  flush: () => Promise<boolean>;
+  /** Queues the service. Returns false when it has an error or cannot be saved. */
+  send: () => Promise<boolean>;
+  deleteDraft: () => Promise<void>;
+}
+
+export type DraftStore = StoreApi<DraftState> & { actions: DraftActions };
