@@ -1,0 +1,7 @@
+export interface Browser {
+  /** The address at which single sign-on returns to this app. */
+  ssoRedirectUri: string;
+  /** Resolves to the URL that reached `ssoRedirectUri`, or to null when the user closes the page. */
+  openAuthSession(url: string): Promise<string | null>;
+  openDocument(url: string): Promise<void>;
+}

@@ -1,0 +1,11 @@
+/** A date is `YYYY-MM-DD` and a time is `HH:mm`. Neither passes through a time zone. */
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** The field's label. */
+  title: string;
+  initialValue: string;
+  /** The last date that can be picked. */
+  maximumDate?: string;
+  onPick: (value: string) => void;
+  onCancel: () => void;
+}
