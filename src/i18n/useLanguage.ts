@@ -1,0 +1,6 @@
+import { useTranslation } from 'react-i18next';
+import { type Language, languageSchema } from '@/shared/model/primitives';
+
+export function useLanguage(): Language {
+  return languageSchema.parse(useTranslation().i18n.language);
+}
