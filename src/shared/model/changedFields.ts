@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { fieldPaths, getFieldValue } from './fields';
 import type { ServiceContent } from './serviceContent';
 
-const collectionNames = ['procedures', 'familyMembers', 'signatures', 'photo'] as const;
+export const collectionNames = ['procedures', 'familyMembers', 'signatures', 'photo'] as const;
 
 /** Returns the names, never the values, of what differs, for the access log. */
 export function listChangedFields(previous: ServiceContent, next: ServiceContent): string[] {
