@@ -48,4 +48,5 @@ export interface AppDependencies {
   playLightHaptic: () => void;
   /** The splash screen stays until this is called. */
   hideSplashScreen: () => void;
+  restartApp: () => void;
 }
