@@ -29,8 +29,8 @@ export interface OutboxRepository {
   startAttempt(localId: string): Promise<SendAttempt | null>;
   /** Marks the outcome as unknown, and resolves to the access-log entries that the post carries. */
   startPost(localId: string): Promise<AccessLogEntry[]>;
-  /** Marks the service sent and wipes it. `accessLogIds` are the entries that the post carried. */
-  markAccepted(localId: string, receipt: Receipt, accessLogIds: string[]): Promise<void>;
+  /** Marks the service sent and wipes it. `accessLog` is the batch that the post carried. */
+  markAccepted(localId: string, receipt: Receipt, accessLog: AccessLogEntry[]): Promise<void>;
   markRejected(localId: string, rejection: Rejection): Promise<void>;
   markFailed(localId: string, delivery: Delivery): Promise<void>;
 }
@@ -93,10 +93,13 @@ export function createOutboxRepository({
         return sealAccessLogBatch(sql);
       }),
 
-    markAccepted: (localId, receipt, accessLogIds) =>
+    markAccepted: (localId, receipt, accessLog) =>
       database.write('services', async (sql) => {
         await wipeAcceptedService(sql, localId, receipt, clock.now().toISOString());
-        await deleteAccessLogEntries(sql, accessLogIds);
+        await deleteAccessLogEntries(
+          sql,
+          accessLog.map(({ id }) => id),
+        );
       }),
 
     markRejected: (localId, { errors, conflictRemoteId }) =>

@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ServiceRecord } from '@/db/serviceRecord';
+import type { ServiceRepository } from '@/db/serviceRepository';
+import type { CrashReporter } from '@/device/crashReporter';
+import { coalesceRuns } from '@/lib/coalesceRuns';
+import type { UploadProgress } from '@/sync/sendContext';
+import type { SendWorker } from '@/sync/sendWorker';
+
+export interface SendQueueState {
+  loadState: 'loading' | 'loaded' | 'failed';
+  /** The services in To send, Sending and To correct, in all of the user's homes. */
+  services: ServiceRecord[];
+  progress: UploadProgress | null;
+  reloadQueue: () => Promise<void>;
+}
+
+export type SendQueueStore = StoreApi<SendQueueState>;
+
+interface SendQueueDependencies {
+  services: ServiceRepository;
+  worker: SendWorker;
+  crashReporter: CrashReporter;
+}
+
+/** Mirrors the queue for as long as the database is open. */
+export function createSendQueueStore({
+  services,
+  worker,
+  crashReporter,
+}: SendQueueDependencies): SendQueueStore {
+  const reloadQueue = coalesceRuns(async () => {
+    try {
+      const queuedServices = (await services.listUnsent()).filter(
+        ({ status }) => status !== 'draft',
+      );
+      store.setState({ loadState: 'loaded', services: queuedServices });
+    } catch (error) {
+      crashReporter.reportError(error, 'loadSendQueue');
+      store.setState({ loadState: 'failed' });
+    }
+  });
+  const store = createStore<SendQueueState>(() => ({
+    loadState: 'loading',
+    services: [],
+    progress: null,
+    reloadQueue,
+  }));
+
+  services.subscribe(() => void reloadQueue());
+  worker.progressStore.subscribe(({ progress }) => store.setState({ progress }));
+  void reloadQueue();
+  return store;
+}
