@@ -1,7 +1,5 @@
 import type { TextStyle } from 'react-native';
-import type { fontAssets } from './fontAssets';
-
-type FontFamily = keyof typeof fontAssets;
+import type { FontFamily } from './fontAssets';
 
 /** The system's font scale is followed up to this factor. */
 export const MAX_FONT_MULTIPLIER = 2;

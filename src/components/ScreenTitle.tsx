@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CONTROL_HEIGHT, spacing } from '@/theme';
+import { AppText } from './AppText';
+
+/** At a larger factor, a word such as "Impostazioni" no longer fits the width of a phone. */
+const MAX_TITLE_FONT_MULTIPLIER = 1.3;
+
+interface ScreenTitleProps {
+  title: string;
+  eyebrow?: string;
+  /** Sits beside the title, or under it when the two do not fit. */
+  action?: ReactNode;
+}
+
+export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps): ReactNode {
+  return (
+    <View style={styles.container}>
+      <View style={styles.texts}>
+        {eyebrow ? <AppText variant="eyebrow">{eyebrow}</AppText> : null}
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_MULTIPLIER}>
+          {title}
+        </AppText>
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
+  texts: { flexShrink: 1, minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
+});

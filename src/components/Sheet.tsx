@@ -1,0 +1,150 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles, durationsMs, radii, spacing } from '@/theme';
+import { AppText } from './AppText';
+import { useConfirm } from './dialog/useConfirm';
+import { IconButton } from './IconButton';
+import { useAndroidBack } from './useAndroidBack';
+
+const MAX_SHEET_WIDTH = 560;
+/** The handle, and a strip of the backdrop above it. */
+const TOP_CLEARANCE = 32;
+const animationConfigs = { duration: durationsMs.long };
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Buttons, in a row that stays above the keyboard. */
+  footer?: ReactNode;
+  /** Disables dismissal by gesture, and makes Close and Back ask first. */
+  hasUnsavedChanges?: boolean;
+  /** Rendered in the nearest `OverlayHost`, so it sees only the contexts above that host. */
+  children: ReactNode;
+}
+
+export function Sheet({ visible, ...sheetProps }: SheetProps & { visible: boolean }): ReactNode {
+  return visible ? <PresentedSheet {...sheetProps} /> : null;
+}
+
+function PresentedSheet({
+  title,
+  onClose,
+  footer,
+  hasUnsavedChanges = false,
+  children,
+}: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const confirm = useConfirm();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  async function requestClose(): Promise<void> {
+    const canClose =
+      !hasUnsavedChanges ||
+      (await confirm({
+        title: t('common.unsavedChanges.title'),
+        message: t('common.unsavedChanges.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
+  }
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    sheetRef.current?.present();
+  }, []);
+  useAndroidBack(() => {
+    void requestClose();
+    return true;
+  });
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
+      />
+    ),
+    [hasUnsavedChanges],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // By default the sheet is one accessibility element, which hides its controls.
+      accessible={false}
+      animationConfigs={animationConfigs}
+      backdropComponent={renderBackdrop}
+      // Only the handle drags the sheet, so no gesture competes with the controls inside it.
+      enableContentPanningGesture={false}
+      enablePanDownToClose={!hasUnsavedChanges}
+      // Also called after the closing animation of a sheet that is already unmounted.
+      onDismiss={() => sheetRef.current && onClose()}
+      style={{ marginHorizontal: Math.max(0, (window.width - MAX_SHEET_WIDTH) / 2) }}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+    >
+      <BottomSheetView>
+        <View
+          role="dialog"
+          aria-modal
+          style={{
+            maxHeight: window.height - insets.top - TOP_CLEARANCE,
+            paddingBottom: Math.max(keyboardHeight, insets.bottom),
+          }}
+        >
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+          </View>
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, backgroundColor: colors.inputBorder },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+}));
