@@ -1,9 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
-import type { SaveState } from '@/intake/autosave/saveState';
+import type { TaxCodeDetails } from '@/intake/autofill/taxCodeAutofill';
+import type { SaveState } from '@/intake/autosave/createAutosave';
 import type { DraftEvaluation } from '@/intake/draft/evaluateDraft';
+import type { FieldPath } from '@/shared/model/fields';
 import type { Photo } from '@/shared/model/media';
 import type { ProcedureState } from '@/shared/model/options';
-import type { FamilyMember, ServiceContent } from '@/shared/model/serviceContent';
+import type { FamilyMember, PersonRole, ServiceContent } from '@/shared/model/serviceContent';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
 import type { Signature } from '@/shared/model/signature';
 import type { ServiceStatus } from '@/shared/model/status';
@@ -24,9 +26,17 @@ export interface DraftState {
   officeErrors: ValidationError[];
   saveState: SaveState;
   step: WizardStep;
+  /** The steps that the user has been through. Only they report unanswered fields. */
+  visitedSteps: WizardStep[];
+  /** The field that `openField` named, until it is in view. */
+  requestedField: string | null;
+  /** What each person's tax code says, while it is valid. */
+  taxCodeDetails: Record<PersonRole, TaxCodeDetails | null>;
+  /** The fields that a tax code filled and that the user has not set since. */
+  autofilledFields: FieldPath[];
 }
 
-/** An edit applies at once and is saved by autosave. It is ignored while the service is read-only. */
+/** An edit applies at once and is saved by autosave. It is ignored after Send or a close. */
 export interface DraftActions {
   setFields: (values: Partial<DraftFields>) => void;
   setProcedureState: (code: string, state: ProcedureState) => void;
@@ -44,11 +54,17 @@ export interface DraftActions {
   goToStep: (step: WizardStep) => void;
   /** Goes to the step of `field`, which then scrolls into view and takes the focus. */
   openField: (field: string) => void;
+  clearRequestedField: () => void;
+  /** Checks the draft again, at the current time and against `ruleSet`. */
+  reevaluate: (ruleSet: RuleSet) => void;
   /** Writes pending changes now. Returns whether everything is saved. */
   flush: () => Promise<boolean>;
   /** Queues the service. Returns false when it has an error or cannot be saved. */
   send: () => Promise<boolean>;
-  deleteDraft: () => Promise<void>;
+  /** Returns false when the database refuses the write. */
+  deleteDraft: () => Promise<boolean>;
+  /** Saves for the last time. A draft with nothing entered or changed is deleted. */
+  close: () => Promise<void>;
 }
 
 export type DraftStore = StoreApi<DraftState> & { actions: DraftActions };

@@ -1,0 +1,21 @@
+import type { FieldPathOfKind } from '@/shared/model/fields';
+import { addCalendarDays } from '@/shared/time/calendarDate';
+
+export type DateTimeFieldPath = FieldPathOfKind<'dateTime'>;
+
+const dayOffsets: Record<DateTimeFieldPath, number[]> = {
+  'death.dateTime': [0, -1],
+  'funeral.dateTime': [1, 2, 3, 4, 5, 6],
+  'funeral.transferDateTime': [0, 1, 2, 3],
+};
+
+/** A death has no usual time, and its exact time goes on the certificate. */
+export const usualTimes: Record<DateTimeFieldPath, string[]> = {
+  'death.dateTime': [],
+  'funeral.dateTime': ['09:00', '10:00', '10:30', '11:00', '14:30', '15:00', '15:30', '16:00'],
+  'funeral.transferDateTime': ['08:00', '09:00', '10:00', '12:00', '14:00', '16:00', '18:00'],
+};
+
+export function listSuggestedDates(path: DateTimeFieldPath, currentDate: string): string[] {
+  return dayOffsets[path].map((offset) => addCalendarDays(currentDate, offset));
+}

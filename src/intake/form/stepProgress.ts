@@ -1,0 +1,60 @@
+import { isEqual } from 'es-toolkit/predicate';
+import { fieldPaths } from '@/shared/model/fields';
+import type { ServiceDraft } from '@/shared/model/serviceDraft';
+import { getFieldStep, type WizardStep, wizardSteps } from '@/shared/model/steps';
+import type { ValidationError } from '@/shared/model/validationError';
+import { isBlockingIssue, type Issue } from '@/shared/rules/issue';
+import { createEmptyDraft } from '../draft/createDraft';
+
+const emptyFields = createEmptyDraft().fields;
+
+export type StepStatus = 'untouched' | 'complete' | 'error';
+
+interface ProgressState {
+  evaluation: { issues: Issue[] };
+  officeErrors: ValidationError[];
+  visitedSteps: WizardStep[];
+}
+
+/** Returns null before the first step and after the last. */
+export function getAdjacentStep(step: WizardStep, offset: 1 | -1): WizardStep | null {
+  return wizardSteps[wizardSteps.indexOf(step) + offset] ?? null;
+}
+
+/** Summary lists the errors of every step, so going there passes the skipped steps too. */
+export function listStepsPassed(step: WizardStep, nextStep: WizardStep): WizardStep[] {
+  return nextStep === 'summary' ? wizardSteps : [step];
+}
+
+/** A stored draft has no history, so a step counts as visited when it is earlier or has input. */
+export function inferVisitedSteps(draft: ServiceDraft, currentStep: WizardStep): WizardStep[] {
+  const stepsWithInput = fieldPaths
+    .filter((path) => !isEqual(draft.fields[path], emptyFields[path]))
+    .map(getFieldStep);
+  const currentIndex = wizardSteps.indexOf(currentStep);
+  return wizardSteps.filter(
+    (step, index) =>
+      index < currentIndex || (index > currentIndex && stepsWithInput.includes(step)),
+  );
+}
+
+/** Counts the fields of `step` that have a blocking issue or an office message. */
+export function countStepErrors(
+  { evaluation, officeErrors }: ProgressState,
+  step: WizardStep,
+): number {
+  const fields = [...evaluation.issues.filter(isBlockingIssue), ...officeErrors]
+    .map(({ field }) => field)
+    .filter((field) => getFieldStep(field) === step);
+  return new Set(fields).size;
+}
+
+export function getStepStatus(state: ProgressState, step: WizardStep): StepStatus {
+  if (!state.visitedSteps.includes(step)) return 'untouched';
+  const errorCount = countStepErrors(state, step);
+  // The principal signs last, so a missing signature is work still to come and not a mistake.
+  const isAwaitingSignature =
+    step === 'summary' && state.evaluation.issues.some(({ code }) => code === 'signature_required');
+  if (isAwaitingSignature && errorCount === 1) return 'untouched';
+  return errorCount > 0 ? 'error' : 'complete';
+}
