@@ -1,0 +1,9 @@
+import type { Clock } from '../clock';
+
+export const systemClock: Clock = {
+  now: () => new Date(),
+  startTimer(callback, delayMs) {
+    const timer = setTimeout(callback, delayMs);
+    return () => clearTimeout(timer);
+  },
+};
