@@ -1,0 +1,29 @@
+import { mapValues } from 'es-toolkit/object';
+import { type Migration, Migrator, sql } from 'kysely';
+import type { Database } from './database';
+import { createAccounts } from './migrations/createAccounts';
+import { createServices } from './migrations/createServices';
+
+/** SQL scripts, applied in the order of their names. A released one never changes. */
+export const migrationScripts: Record<string, string> = {
+  '001_create_accounts': createAccounts,
+  '002_create_services': createServices,
+};
+
+function createMigration(script: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(script).execute(database);
+    },
+  };
+}
+
+/** Safe beside another instance: the migrator takes an advisory lock and uses one transaction. */
+export async function migrateDatabase(database: Database): Promise<void> {
+  const migrator = new Migrator({
+    db: database,
+    provider: { getMigrations: async () => mapValues(migrationScripts, createMigration) },
+  });
+  const { error } = await migrator.migrateToLatest();
+  if (error) throw error;
+}

@@ -1,0 +1,10 @@
+import { createHmac, hash } from 'node:crypto';
+
+export function computeSha256(data: string | Uint8Array): string {
+  return hash('sha256', data);
+}
+
+/** `purpose` keeps the hashes of one use of `secret` from being valid for another. */
+export function computeKeyedHash(secret: string, purpose: string, value: string): string {
+  return createHmac('sha256', secret).update(`${purpose}:${value}`).digest('base64url');
+}

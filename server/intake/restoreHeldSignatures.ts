@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { ServiceContent } from '@/shared/model/serviceContent';
+import type { Signature } from '@/shared/model/signature';
+import type { Database } from '../db/database';
+
+/**
+ * Returns `content` with the office's own record of each signature that any version has held. So
+ * an edit can remove a signature, but cannot move it to another statement, signer or time.
+ */
+export async function restoreHeldSignatures(
+  database: Database,
+  remoteId: string,
+  content: ServiceContent,
+): Promise<ServiceContent> {
+  const versions = await database
+    .selectFrom('serviceVersions')
+    .select(sql<Signature[]>`content -> 'signatures'`.as('signatures'))
+    .where('serviceId', '=', remoteId)
+    .orderBy('version', 'desc')
+    .execute();
+  const heldSignatures = versions.flatMap(({ signatures }) => signatures);
+  const signatures = content.signatures.map(
+    (signature) =>
+      heldSignatures.find(
+        ({ remoteKey, id }) => id === signature.id || remoteKey === signature.remoteKey,
+      ) ?? signature,
+  );
+  return { ...content, signatures };
+}

@@ -1,0 +1,122 @@
+import { sql } from 'kysely';
+import type { OfficeCopy } from '@/shared/contract/services';
+import { listChangedFields } from '@/shared/model/changedFields';
+import { createEmptyContent } from '@/shared/model/emptyContent';
+import { formatFullName, type ServiceContent } from '@/shared/model/serviceContent';
+import { buildSearchText } from '@/shared/text/searchText';
+import { toWallTime } from '@/shared/time/zonedTime';
+import { appendAuditEntry } from '../audit/auditLog';
+import type { Database } from '../db/database';
+import type { ServiceTable } from '../db/tables';
+import { getDeceasedKey } from './deceasedIdentity';
+
+const REFERENCE_DIGIT_COUNT = 4;
+
+/** Valid content that is to become a version. */
+interface Revision {
+  content: ServiceContent;
+  serverTime: Date;
+  /** Absent for a change made by the office. */
+  author?: { userId: string; submissionId: string; deviceTime: Date };
+}
+
+function getDerivedColumns(
+  { content, serverTime }: Revision,
+  reference: string,
+): Omit<ServiceTable, 'id' | 'homeId' | 'localId' | 'reference' | 'version'> {
+  const { deceased, death, funeral } = content;
+  const deceasedName = formatFullName(deceased);
+  return {
+    deceasedName,
+    deceasedKey: getDeceasedKey(content),
+    searchText: buildSearchText(deceasedName, reference),
+    transferAt: funeral.transferDateTime === null ? null : new Date(funeral.transferDateTime),
+    transferPlace: death.place || funeral.transferDestination,
+    funeralAt: funeral.dateTime === null ? null : new Date(funeral.dateTime),
+    funeralPlace: funeral.ceremonyPlace || funeral.crematorium || funeral.cemetery,
+    updatedAt: serverTime,
+  };
+}
+
+/** The counter stays locked until the transaction ends, so references have no gaps. */
+async function allocateReference(
+  transaction: Database,
+  homeId: string,
+  year: number,
+): Promise<string> {
+  const { lastNumber } = await transaction
+    .insertInto('referenceCounters')
+    .values({ homeId, year, lastNumber: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['homeId', 'year'])
+        .doUpdateSet({ lastNumber: sql`reference_counters.last_number + 1` }),
+    )
+    .returning('lastNumber')
+    .executeTakeFirstOrThrow();
+  return `${year}-${String(lastNumber).padStart(REFERENCE_DIGIT_COUNT, '0')}`;
+}
+
+async function recordVersion(
+  transaction: Database,
+  service: Omit<OfficeCopy, 'content' | 'updatedAt'>,
+  previousContent: ServiceContent,
+  { content, serverTime, author }: Revision,
+): Promise<OfficeCopy> {
+  await transaction
+    .insertInto('serviceVersions')
+    .values({
+      serviceId: service.remoteId,
+      version: service.version,
+      content,
+      authorId: author?.userId,
+      submissionId: author?.submissionId,
+      createdAt: serverTime,
+    })
+    .execute();
+  await appendAuditEntry(transaction, {
+    homeId: service.homeId,
+    serviceId: service.remoteId,
+    userId: author?.userId,
+    action: service.version === 1 ? 'create' : 'change',
+    changedFields: listChangedFields(previousContent, content),
+    deviceTime: author?.deviceTime,
+    serverTime,
+  });
+  return { ...service, content, updatedAt: serverTime.toISOString() };
+}
+
+/** Stores version 1 under the home's next reference, assigned to its author. */
+export async function insertService(
+  transaction: Database,
+  { homeId, localId, timeZone }: { homeId: string; localId: string; timeZone: string },
+  revision: Required<Revision>,
+): Promise<OfficeCopy> {
+  const year = Number(toWallTime(revision.serverTime, timeZone).date.slice(0, 4));
+  const reference = await allocateReference(transaction, homeId, year);
+  const service = await transaction
+    .insertInto('services')
+    .values({ homeId, localId, reference, version: 1, ...getDerivedColumns(revision, reference) })
+    .returning(['id as remoteId', 'homeId', 'reference', 'version'])
+    .executeTakeFirstOrThrow();
+  await transaction
+    .insertInto('assignments')
+    .values({ serviceId: service.remoteId, userId: revision.author.userId })
+    .execute();
+  return recordVersion(transaction, service, createEmptyContent(), revision);
+}
+
+/** Stores the version after `current`, which `transaction` has locked. */
+export async function appendVersion(
+  transaction: Database,
+  current: OfficeCopy,
+  revision: Revision,
+): Promise<OfficeCopy> {
+  const version = current.version + 1;
+  await transaction
+    .updateTable('services')
+    .set({ version, ...getDerivedColumns(revision, current.reference) })
+    .where('id', '=', current.remoteId)
+    .execute();
+  return recordVersion(transaction, { ...current, version }, current.content, revision);
+}
