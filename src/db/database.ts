@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit/promise';
+import { limitAsync } from 'es-toolkit/promise';
 import type { SqlConnection } from '@/device/sqlDriver';
 import type { Unsubscribe } from '@/device/unsubscribe';
 import { migrateDatabase, migrationScripts } from './migrations';
@@ -30,17 +30,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
     throw error;
   }
 
-  const mutex = new Mutex();
+  const runExclusively = limitAsync(<Result>(operation: () => Promise<Result>) => operation(), 1);
   const subscriptions = new Set<{ topic: ChangeTopic; listener: () => void }>();
-
-  async function runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    await mutex.acquire();
-    try {
-      return await operation();
-    } finally {
-      mutex.release();
-    }
-  }
 
   return {
     read: (operation) => runExclusively(() => operation(sql)),

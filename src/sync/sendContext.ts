@@ -12,7 +12,7 @@ export interface UploadProgress {
 }
 
 /** What the steps of one send share. */
-export interface SendContext extends Pick<AppDependencies, 'clock' | 'notifier'> {
+export interface SendContext extends Pick<AppDependencies, 'clock' | 'network' | 'notifier'> {
   api: OfficeApi;
   outbox: OutboxRepository;
   media: MediaRepository;
