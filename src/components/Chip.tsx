@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, radii, spacing } from '@/theme';
 import { AppText } from './AppText';
 import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
-interface ChipProps extends ButtonAction {
+interface ChipProps extends ButtonAction, AccessibilityProps {
   /** Given for a filter, and left out for a suggestion. */
   selected?: boolean;
 }
 
-export function Chip({ label, icon, selected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, icon, selected, ...touchableProps }: ChipProps): ReactNode {
   const styles = useStyles();
   const color = selected ? 'accent' : 'textMuted';
   return (
-    <Touchable aria-selected={selected} onPress={onPress} style={styles.touchTarget}>
+    <Touchable aria-selected={selected} style={styles.touchTarget} {...touchableProps}>
       <View style={[styles.chip, selected && styles.selectedChip]}>
         {icon && <Icon name={icon} color={color} size={16} />}
         <AppText variant="label" color={color} style={styles.label}>

@@ -1,2 +1,3 @@
 export { common } from './common';
 export { fields, status, steps } from './service';
+export { signature } from './signature';

@@ -1,0 +1,141 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { createFormatters } from '@/i18n/formatters';
+import { useLanguage } from '@/i18n/useLanguage';
+import { createSignature } from '@/intake/signature/createSignature';
+import type { Signature } from '@/shared/model/signature';
+import type { RuleSet } from '@/shared/rules/ruleSet';
+import type { Signer } from '@/shared/rules/signers';
+import { buildPrivacyNotice, buildStatement } from '@/shared/rules/statements';
+import { useDependencies } from '@/startup/runtimeHooks';
+import { useNow } from '@/startup/useNow';
+import { spacing, useLayout } from '@/theme';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { useConfirm } from '../dialog/useConfirm';
+import { FieldMessage } from '../FieldMessage';
+import { ModalFrame } from '../ModalFrame';
+import { PadHeader } from './PadHeader';
+import { PadLayout } from './PadLayout';
+import { SignatureCanvas } from './SignatureCanvas';
+import { useSignatureInk } from './useSignatureInk';
+
+interface SignaturePadProps {
+  signer: Signer;
+  ruleSet: RuleSet;
+  /** Resolves to whether the signature was stored. */
+  onSave: (signature: Signature, pngBytes: Uint8Array) => Promise<boolean>;
+  onClose: () => void;
+}
+
+export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadProps): ReactNode {
+  const dependencies = useDependencies();
+  const { screenOrientation, playLightHaptic } = dependencies;
+  const confirm = useConfirm();
+  const now = useNow();
+  const { isTablet } = useLayout();
+  // The whole pad is in the signer's language, which need not be the app's.
+  const [language, setLanguage] = useState(useLanguage());
+  const t = useTranslation().i18n.getFixedT(language);
+  const [isNoticeShown, setIsNoticeShown] = useState(false);
+
+  const statement = buildStatement(signer, ruleSet, language);
+  const { inkStore, failure, confirmInk } = useSignatureInk(async (pngBytes) =>
+    onSave(await createSignature({ signer, statement, pngBytes }, dependencies), pngBytes),
+  );
+  const isRotated = useStore(inkStore, (ink) => ink.isRotated);
+
+  useEffect(() => {
+    screenOrientation.allowLandscape();
+    return () => screenOrientation.applyDefault();
+  }, [screenOrientation]);
+
+  async function handleConfirm(): Promise<void> {
+    if (!(await confirmInk())) return;
+    playLightHaptic();
+    onClose();
+  }
+
+  async function handleClose(): Promise<void> {
+    if (isNoticeShown) return setIsNoticeShown(false);
+    const canClose =
+      inkStore.getState().strokes.length === 0 ||
+      (await confirm({
+        title: t('signature.discardTitle'),
+        message: t('signature.discardMessage'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('signature.keepSigning'),
+        isDestructive: true,
+      }));
+    if (canClose) onClose();
+  }
+
+  const timestamp = createFormatters(t, language, ruleSet.timeZone).formatDateTime(now);
+  const signingArea = (
+    <>
+      <SignatureCanvas
+        inkStore={inkStore}
+        accessibilityLabel={t('signature.canvas')}
+        accessibilityHint={t('signature.canvasHint')}
+      >
+        {failure ? (
+          <FieldMessage tone="error" text={t(`signature.${failure}`)} />
+        ) : (
+          <FieldMessage tone="hint" text={`${t('signature.signAboveLine')} · ${timestamp}`} />
+        )}
+      </SignatureCanvas>
+      <View style={styles.buttons}>
+        <Button
+          variant="neutral"
+          label={t('signature.clear')}
+          onPress={inkStore.getState().clearStrokes}
+          style={styles.clearButton}
+        />
+        <Button label={t('common.confirm')} onPress={handleConfirm} style={styles.confirmButton} />
+      </View>
+    </>
+  );
+
+  return (
+    <ModalFrame transparent onRequestClose={handleClose}>
+      <PadLayout isRotated={isRotated} signingArea={isNoticeShown ? null : signingArea}>
+        <PadHeader signer={signer} inkStore={inkStore} t={t} onClose={handleClose} />
+        <ScrollView key={String(isNoticeShown)} persistentScrollbar style={styles.text}>
+          {isNoticeShown && (
+            <AppText role="heading" variant="bodyStrong" style={styles.noticeTitle}>
+              {t('signature.privacyNotice')}
+            </AppText>
+          )}
+          <AppText variant={isTablet ? 'lead' : 'body'} accessibilityLanguage={language}>
+            {isNoticeShown ? buildPrivacyNotice(ruleSet, language) : statement.statement}
+          </AppText>
+        </ScrollView>
+        <View style={styles.links}>
+          <Button
+            variant="text"
+            icon={isNoticeShown ? 'arrow-back' : 'shield-checkmark-outline'}
+            label={t(isNoticeShown ? 'signature.backToSignature' : 'signature.privacyNotice')}
+            onPress={() => setIsNoticeShown(!isNoticeShown)}
+          />
+          <Button
+            variant="text"
+            icon="language-outline"
+            label={t('signature.otherLanguage')}
+            onPress={() => setLanguage(language === 'en' ? 'it' : 'en')}
+          />
+        </View>
+      </PadLayout>
+    </ModalFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { marginTop: spacing.md },
+  noticeTitle: { marginBottom: spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
+  buttons: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+  clearButton: { flexGrow: 1, flexShrink: 1, maxWidth: 200 },
+  confirmButton: { flexGrow: 4, flexShrink: 1, maxWidth: 320 },
+});

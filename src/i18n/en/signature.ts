@@ -1,0 +1,17 @@
+export const signature = {
+  familyMember: 'Family member',
+  canvas: 'Signature area',
+  canvasHint: 'Sign with a finger or a pen',
+  signAboveLine: 'Sign above the line',
+  clear: 'Clear',
+  tooShort: 'Signature too short',
+  saveFailed: "The signature couldn't be saved. It is still here: confirm again.",
+  privacyNotice: 'Privacy notice',
+  backToSignature: 'Back to the signature',
+  otherLanguage: 'Italiano',
+  faceFamily: 'Turn to face the family',
+  turnBack: 'Turn back',
+  discardTitle: 'Discard this signature?',
+  discardMessage: "It hasn't been confirmed yet.",
+  keepSigning: 'Keep signing',
+};
