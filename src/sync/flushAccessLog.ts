@@ -3,7 +3,10 @@ import { MAX_ACCESS_LOG_BATCH_SIZE } from '@/shared/model/limits';
 import type { SendContext } from './sendContext';
 
 /** Uploads the buffer in batches. What the server does not confirm waits for the next run. */
-export async function flushAccessLog({ api, accessLog }: SendContext): Promise<void> {
+export async function flushAccessLog({
+  api,
+  accessLog,
+}: Pick<SendContext, 'api' | 'accessLog'>): Promise<void> {
   try {
     let receivedIds: string[];
     do {

@@ -1,6 +1,5 @@
 import type { SendFailure, ServiceRecord } from '@/db/serviceRecord';
 import { SERVICE_FIELD } from '@/shared/model/validationError';
-import { computeRemainingDelayMs } from './backoff';
 import type { UploadProgress } from './sendContext';
 
 /** What happens next to a service that has been handed to the worker. */
@@ -14,14 +13,13 @@ export type NextStep =
 interface SendConditions {
   isOnline: boolean;
   progress: UploadProgress | null;
-  now: Date;
 }
 
-function getQueuedStep({ delivery }: ServiceRecord, { isOnline, now }: SendConditions): NextStep {
+function getQueuedStep({ delivery }: ServiceRecord, isOnline: boolean): NextStep {
   if (!isOnline) return { kind: 'waitForConnection' };
   const { lastFailure, nextAttemptAt } = delivery ?? {};
   if (lastFailure === 'unauthorized') return { kind: 'signIn' };
-  return lastFailure && nextAttemptAt && computeRemainingDelayMs(delivery, now) > 0
+  return lastFailure && nextAttemptAt
     ? { kind: 'retry', nextAttemptAt, failure: lastFailure }
     : { kind: 'waitForTurn' };
 }
@@ -33,11 +31,13 @@ function getCorrectionStep({ conflictRemoteId, errors }: ServiceRecord): NextSte
 }
 
 /** Returns null for a draft and for a sent service. */
-export function getNextStep(service: ServiceRecord, conditions: SendConditions): NextStep | null {
-  const { progress } = conditions;
+export function getNextStep(
+  service: ServiceRecord,
+  { isOnline, progress }: SendConditions,
+): NextStep | null {
   switch (service.status) {
     case 'to_send':
-      return getQueuedStep(service, conditions);
+      return getQueuedStep(service, isOnline);
     case 'sending':
       return progress?.localId === service.localId
         ? { kind: 'upload', uploadNumber: progress.uploadNumber, uploadCount: progress.uploadCount }

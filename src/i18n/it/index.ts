@@ -1,3 +1,5 @@
 export { common } from './common';
 export { fields, status, steps } from './service';
 export { signature } from './signature';
+export { conflict } from './conflict';
+export { queue } from './queue';

@@ -1,0 +1,1 @@
+export { SendQueueScreen as default } from '@/components/queue/SendQueueScreen';

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '@/components/Card';
+import { ConflictPrompt } from '@/components/conflict/ConflictPrompt';
+import { Row } from '@/components/Row';
+import type { ServiceRecord } from '@/db/serviceRecord';
+import { formatFieldLocation } from '@/i18n/fieldLocation';
+import { SERVICE_FIELD } from '@/shared/model/validationError';
+import { spacing } from '@/theme';
+import { NextStepLine } from './NextStepLine';
+import { openWizard } from './openWizard';
+import { QueueCardFooter } from './QueueCardFooter';
+import { QueueCardHeader } from './QueueCardHeader';
+
+export function QueueCard({ service }: { service: ServiceRecord }): ReactNode {
+  const { t } = useTranslation();
+  const { localId } = service;
+  const hasConflict = service.conflictRemoteId !== null;
+  const errors = hasConflict ? [] : service.errors;
+  const hasFieldErrors = errors.some(({ field }) => field !== SERVICE_FIELD);
+
+  return (
+    <Card>
+      <QueueCardHeader service={service} />
+      {hasConflict && <ConflictPrompt onReload={() => router.navigate(`/conflict/${localId}`)} />}
+      {errors.map((error, index) => (
+        <Row
+          key={index}
+          hasChevron
+          overline={error.field === SERVICE_FIELD ? undefined : formatFieldLocation(t, error)}
+          title={error.message}
+          onPress={() => openWizard(localId, error)}
+        />
+      ))}
+      {!hasConflict && !hasFieldErrors && (
+        <NextStepLine localId={localId} variant="long" style={styles.nextStep} />
+      )}
+      <QueueCardFooter service={service} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  nextStep: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+});

@@ -1,0 +1,55 @@
+import type { conflict as en } from '../en/conflict';
+
+export const conflict: typeof en = {
+  title: 'Modificato in ufficio',
+  explanation:
+    "L'ufficio ha cambiato il servizio mentre lo modificavi. Le tue modifiche sono al sicuro.",
+  reload: 'Ricarica e riapplica',
+  loading: "Caricamento della versione dell'ufficio",
+  introWithClashes_one: "Tu e l'ufficio avete cambiato lo stesso dato. Scegli il valore da tenere.",
+  introWithClashes_other:
+    "Tu e l'ufficio avete cambiato gli stessi {{count}} dati. Scegli i valori da tenere.",
+  introWithoutClashes:
+    "Le tue modifiche e quelle dell'ufficio non si sovrappongono, quindi restano tutte.",
+  sections: { both: 'Da scegliere', office: "Modifiche dell'ufficio", local: 'Le tue modifiche' },
+  sides: { local: 'Il tuo', office: "Dell'ufficio" },
+  values: {
+    empty: 'Lasciato vuoto',
+    yes: 'Sì',
+    no: 'No',
+    added: 'Aggiunta',
+    kept: 'Resta in elenco',
+    removed: 'Rimozione',
+  },
+  properties: { name: 'Nome', note: 'Nota' },
+  choicesLeft_one: 'Manca {{count}} scelta',
+  choicesLeft_other: 'Mancano {{count}} scelte',
+  reapplyHint: 'Potrai controllare il risultato prima di inviarlo.',
+  reapply: 'Riapplica le mie modifiche',
+  notSaved: 'Non salvato. Non è andato perso nulla: libera spazio sul dispositivo e riprova.',
+  unavailable: {
+    offline: {
+      title: '$t(common.availableOnceOnline)',
+      message:
+        "Per la versione dell'ufficio serve una connessione. Le tue modifiche sono al sicuro su questo dispositivo.",
+    },
+    gone: {
+      title: 'Non più disponibile',
+      message:
+        "Il servizio non è più assegnato a te. Le tue modifiche sono al sicuro: chiedi all'ufficio.",
+    },
+    otherEdit: {
+      title: "C'è un'altra modifica in corso",
+      message:
+        "Su questo dispositivo c'è un'altra bozza dello stesso servizio. Prima inviala o eliminala.",
+    },
+    resolved: {
+      title: 'Niente da riapplicare',
+      message: 'Questo servizio non ha modifiche in attesa di essere unite.',
+    },
+    failed: {
+      title: 'Impossibile caricare le modifiche',
+      message: 'Non è andato perso nulla. Le tue modifiche sono ancora su questo dispositivo.',
+    },
+  },
+};

@@ -1,0 +1,75 @@
+import type { queue as en } from '../en/queue';
+
+export const queue: typeof en = {
+  title: 'Coda di invio',
+  retryNow: 'Riprova ora',
+  sections: { needsYou: 'Da sistemare', waiting: 'In attesa' },
+  queued: { today: 'In coda dalle {{time}}', earlier: 'In coda dal {{date}}, ore {{time}}' },
+  returned: {
+    today: 'Restituito alle {{time}}',
+    earlier: 'Restituito il {{date}} alle {{time}}',
+  },
+  reference: 'Rif. {{reference}}',
+  reopen: {
+    label: 'Riapri',
+    hint: 'Riporta il servizio in bozza',
+    tooLateTitle: 'Invio già partito',
+    tooLateMessage:
+      "L'ufficio potrebbe aver già ricevuto il servizio. Potrai modificarlo appena risulta inviato.",
+    failedTitle: 'Impossibile riaprire',
+    failedMessage: 'Non è andato perso nulla. Libera spazio sul dispositivo e riprova.',
+  },
+  empty: {
+    title: 'Niente da inviare',
+    message: "Un servizio completato resta qui finché non arriva all'ufficio.",
+  },
+  loadFailed: {
+    title: 'Impossibile leggere la coda',
+    message: 'Non è andato perso nulla. I servizi sono ancora su questo dispositivo.',
+  },
+  nextStep: {
+    waitForConnection: {
+      short: 'In attesa di connessione',
+      long: 'Nessuna connessione. È al sicuro su questo dispositivo e partirà appena torni online.',
+    },
+    waitForTurn: {
+      short: 'Invio a breve',
+      long: 'È al sicuro su questo dispositivo e partirà a breve.',
+    },
+    signIn: {
+      short: 'Accedi per inviare',
+      long: 'Accedi per inviare. Nel frattempo è al sicuro su questo dispositivo.',
+    },
+    retry: {
+      short: 'Prossimo tentativo alle {{time}}',
+      long: '{{cause}} Non è andato perso nulla. Prossimo tentativo alle {{time}}.',
+    },
+    upload: {
+      short: 'Caricamento {{uploadNumber}} di {{uploadCount}}',
+      long: 'Caricamento {{uploadNumber}} di {{uploadCount}}. Puoi continuare a lavorare.',
+    },
+    waitForReceipt: {
+      short: "In attesa dell'ufficio",
+      long: "In attesa della conferma dell'ufficio.",
+    },
+    correct: {
+      short_one: '{{count}} dato da correggere',
+      short_other: '{{count}} dati da correggere',
+      long_one: "L'ufficio chiede {{count}} correzione. Apportala e invia di nuovo.",
+      long_other: "L'ufficio chiede {{count}} correzioni. Apportale e invia di nuovo.",
+    },
+    readMessage: {
+      short: "Non accettato dall'ufficio",
+      long: 'Non è andato perso nulla. Riapri il servizio per inviarlo di nuovo o eliminarlo.',
+    },
+    reapply: {
+      short: 'Modificato in ufficio',
+      long: 'Modificato in ufficio. Ricaricalo e riapplica le tue modifiche.',
+    },
+  },
+  failures: {
+    network: "L'ufficio non è raggiungibile.",
+    server: "Il gestionale dell'ufficio non è disponibile.",
+    device: "Il dispositivo non è riuscito a salvare l'avanzamento.",
+  },
+};
