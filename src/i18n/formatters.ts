@@ -18,6 +18,8 @@ export interface Formatters {
   formatWeekdayDate(date: string): string;
   /** "Yesterday", "Today", "Tomorrow" or "Monday 11 January" */
   formatRelativeDay(date: string, now: Date): string;
+  /** "Yesterday", "Today", "Tomorrow" or "Mon 11" */
+  formatShortDay(date: string, currentDate: string): string;
   /** "09:38" */
   formatTime(instant: Instant): string;
   /** "8 January 2027, 09:38" */
@@ -62,17 +64,23 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
     return upperFirst(formatDate(date, 'EEEE d MMMM'));
   }
 
-  function formatRelativeDay(date: string, now: Date): string {
-    const dayOffset = countDaysFromToday(date, now);
+  function findDayName(dayOffset: number): string | null {
     if (dayOffset === -1) return t('common.yesterday');
     if (dayOffset === 0) return t('common.today');
-    return dayOffset === 1 ? t('common.tomorrow') : formatWeekdayDate(date);
+    return dayOffset === 1 ? t('common.tomorrow') : null;
+  }
+
+  function formatRelativeDay(date: string, now: Date): string {
+    return findDayName(countDaysFromToday(date, now)) ?? formatWeekdayDate(date);
   }
 
   return {
     formatLongDate,
     formatWeekdayDate,
     formatRelativeDay,
+
+    formatShortDay: (date, currentDate) =>
+      findDayName(countDaysBetween(currentDate, date)) ?? upperFirst(formatDate(date, 'EEE d')),
 
     formatTime: (instant) => toWallTime(instant, timeZone).time,
 

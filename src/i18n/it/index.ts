@@ -3,3 +3,4 @@ export { fields, status, steps } from './service';
 export { signature } from './signature';
 export { conflict } from './conflict';
 export { queue } from './queue';
+export { wizard } from './wizard';

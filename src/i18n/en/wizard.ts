@@ -1,0 +1,93 @@
+export const wizard = {
+  newService: 'New service',
+  stepPosition: 'Step {{position}} of {{total}}',
+  stepBar: 'Progress',
+  stepList: 'Steps',
+  stepStatus: {
+    current: 'In progress',
+    untouched: 'Not started',
+    complete: 'Complete',
+    error_one: '{{count}} thing to fix',
+    error_other: '{{count}} things to fix',
+    unsigned: 'Not signed yet',
+    signed: 'Signed',
+  },
+  saveState: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
+  saveFailure:
+    "Your latest changes can't be saved. They stay on this screen: free some space on the device and they will be.",
+  closeUnsaved: {
+    title: 'Close without saving?',
+    message: "Your latest changes couldn't be saved, and will be lost if you close now.",
+    confirm: 'Close anyway',
+  },
+  deleteDraft: {
+    action: 'Delete draft',
+    title: 'Delete this draft?',
+    message:
+      "Its details, photo and signatures will be removed from this device. This can't be undone.",
+    editMessage:
+      "Your changes will be removed from this device. The office's version stays as it is.",
+    failedTitle: "The draft couldn't be deleted",
+    failedMessage: 'It is still on this device. Free some space and try again.',
+  },
+  readOnly: 'This service is waiting to be sent, so it can only be read.',
+  unavailable: {
+    sent: {
+      title: 'Service sent',
+      message: 'The office has it, and its details have been removed from this device.',
+    },
+    missing: {
+      title: "This draft isn't on this device",
+      message: 'It was deleted, or closed with nothing entered.',
+    },
+    failed: {
+      title: "The service couldn't be opened",
+      message: 'Nothing was lost. Open it again from Services.',
+    },
+    action: 'Go to Services',
+  },
+  sections: {
+    contacts: 'Contacts',
+    residenceAndFamily: 'Residence and family',
+    idDocument: 'ID document',
+    deathTime: 'When',
+    deathPlace: 'Where',
+    certification: 'Certification',
+    ceremony: 'Ceremony',
+    destination: 'Destination',
+    transfer: 'Transfer',
+  },
+  date: { label: 'Date', placeholder: 'DD/MM/YYYY' },
+  time: { label: 'Time', placeholder: 'HH:MM' },
+  dateTimeInputs: {
+    death: { dateTime: { date: 'Date of death', time: 'Time of death' } },
+    funeral: {
+      dateTime: { date: 'Funeral date', time: 'Funeral time' },
+      transferDateTime: { date: 'Transfer date', time: 'Transfer time' },
+    },
+  },
+  openPicker: 'Pick: {{field}}',
+  suggestions: 'Suggestions: {{field}}',
+  clear: 'Clear',
+  clearField: 'Clear: {{field}}',
+  sameAsPrincipal: 'Same as principal',
+  taxCode: {
+    filledFields: { sex: 'sex', birthDate: 'birth date', birthPlace: 'birth place' },
+    filledOne: '{{last}} filled in',
+    filledSeveral: '{{others}} and {{last}} filled in',
+    chooseCentury: "The tax code doesn't give the century. Which date is right?",
+    birthDate: 'The tax code gives this birth date.',
+    birthPlace: 'The tax code says {{place}}',
+  },
+  procedures: {
+    groups: { permits: 'Permits', notices: 'Notices', transport: 'Transport', other: 'Other' },
+    doneCount: '{{done}} of {{total}} done',
+    explanation: "The list follows your answers. Open items don't block sending.",
+    showOthers_one: "Show {{count}} that doesn't apply",
+    showOthers_other: "Show {{count}} that don't apply",
+    hideOthers: "Hide those that don't apply",
+    addNote: 'Add a note: {{procedure}}',
+    note: 'Note',
+    noteFor: 'Note: {{procedure}}',
+  },
+};

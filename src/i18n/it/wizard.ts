@@ -1,0 +1,100 @@
+import type { wizard as en } from '../en/wizard';
+
+export const wizard: typeof en = {
+  newService: 'Nuovo servizio',
+  stepPosition: 'Passo {{position}} di {{total}}',
+  stepBar: 'Avanzamento',
+  stepList: 'Passi',
+  stepStatus: {
+    current: 'In corso',
+    untouched: 'Da compilare',
+    complete: 'Completo',
+    error_one: '{{count}} dato da correggere',
+    error_other: '{{count}} dati da correggere',
+    unsigned: 'Non ancora firmato',
+    signed: 'Firmato',
+  },
+  saveState: { saved: 'Salvato', saving: 'Salvo…', failed: 'Non salvato' },
+  saveFailure:
+    'Impossibile salvare le ultime modifiche. Restano in questa schermata: libera spazio sul dispositivo e verranno salvate.',
+  closeUnsaved: {
+    title: 'Chiudere senza salvare?',
+    message: 'Le ultime modifiche non sono state salvate: se chiudi ora andranno perse.',
+    confirm: 'Chiudi comunque',
+  },
+  deleteDraft: {
+    action: 'Elimina bozza',
+    title: 'Eliminare questa bozza?',
+    message:
+      "Dati, foto e firme saranno rimossi da questo dispositivo. L'operazione non si può annullare.",
+    editMessage:
+      "Le tue modifiche saranno rimosse da questo dispositivo. La versione dell'ufficio resta com'è.",
+    failedTitle: 'Impossibile eliminare la bozza',
+    failedMessage: 'È ancora su questo dispositivo. Libera spazio e riprova.',
+  },
+  readOnly: 'Questo servizio è in attesa di invio e si può solo consultare.',
+  unavailable: {
+    sent: {
+      title: 'Servizio inviato',
+      message: "L'ufficio lo ha ricevuto e i dati sono stati rimossi da questo dispositivo.",
+    },
+    missing: {
+      title: 'Questa bozza non è sul dispositivo',
+      message: 'È stata eliminata, oppure chiusa senza inserire nulla.',
+    },
+    failed: {
+      title: 'Impossibile aprire il servizio',
+      message: 'Nulla è andato perso. Aprilo di nuovo da Servizi.',
+    },
+    action: 'Vai a Servizi',
+  },
+  sections: {
+    contacts: 'Recapiti',
+    residenceAndFamily: 'Residenza e famiglia',
+    idDocument: "Documento d'identità",
+    deathTime: 'Quando',
+    deathPlace: 'Dove',
+    certification: 'Certificazione',
+    ceremony: 'Cerimonia',
+    destination: 'Destinazione',
+    transfer: 'Trasferimento',
+  },
+  date: { label: 'Data', placeholder: 'GG/MM/AAAA' },
+  time: { label: 'Ora', placeholder: 'HH:MM' },
+  dateTimeInputs: {
+    death: { dateTime: { date: 'Data del decesso', time: 'Ora del decesso' } },
+    funeral: {
+      dateTime: { date: 'Data del funerale', time: 'Ora del funerale' },
+      transferDateTime: { date: 'Data del trasferimento', time: 'Ora del trasferimento' },
+    },
+  },
+  openPicker: 'Scegli: {{field}}',
+  suggestions: 'Suggerimenti: {{field}}',
+  clear: 'Cancella',
+  clearField: 'Cancella: {{field}}',
+  sameAsPrincipal: 'Come il committente',
+  taxCode: {
+    filledFields: { sex: 'sesso', birthDate: 'data di nascita', birthPlace: 'luogo di nascita' },
+    filledOne: 'Dal codice: {{last}}',
+    filledSeveral: 'Dal codice: {{others}} e {{last}}',
+    chooseCentury: 'Il codice fiscale non indica il secolo. Qual è la data giusta?',
+    birthDate: 'Il codice fiscale indica questa data di nascita.',
+    birthPlace: 'Il codice fiscale indica {{place}}',
+  },
+  procedures: {
+    groups: {
+      permits: 'Autorizzazioni',
+      notices: 'Avvisi',
+      transport: 'Trasporto',
+      other: 'Altro',
+    },
+    doneCount: 'Fatte {{done}} su {{total}}',
+    explanation: "L'elenco segue le tue risposte. Le pratiche aperte non bloccano l'invio.",
+    showOthers_one: 'Mostra {{count}} pratica non prevista',
+    showOthers_other: 'Mostra {{count}} pratiche non previste',
+    hideOthers: 'Nascondi le pratiche non previste',
+    addNote: 'Aggiungi una nota: {{procedure}}',
+    note: 'Nota',
+    noteFor: 'Nota: {{procedure}}',
+  },
+};
