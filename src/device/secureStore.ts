@@ -5,7 +5,6 @@ export interface SecureStore {
    * which does not mean that the entry is absent.
    */
   getItem(key: string): Promise<string | null>;
-  /** Resolves only when `value` can be read back. */
   setItem(key: string, value: string): Promise<void>;
   deleteItem(key: string): Promise<void>;
 }

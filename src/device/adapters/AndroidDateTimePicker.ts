@@ -1,0 +1,26 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import type { DateTimePickerProps } from '../dateTimePicker';
+import { formatPickedValue, toPickerDates } from './pickerDates';
+
+/** Uses the imperative API, because the library's component reopens its dialog on a re-render. */
+export function AndroidDateTimePicker(props: DateTimePickerProps): null {
+  const { mode } = props;
+  const getPickerDates = useEffectEvent(() => toPickerDates(props));
+  const onPick = useEffectEvent(props.onPick);
+  const onCancel = useEffectEvent(props.onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...getPickerDates(),
+      mode,
+      is24Hour: true,
+      onValueChange: (_event, pickedDate) => onPick(formatPickedValue(mode, pickedDate)),
+      onDismiss: () => onCancel(),
+      onError: () => onCancel(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(mode);
+  }, [mode]);
+
+  return null;
+}

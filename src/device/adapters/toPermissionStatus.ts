@@ -1,0 +1,7 @@
+import type { PermissionResponse } from 'expo';
+import type { PermissionStatus } from '../permission';
+
+export function toPermissionStatus({ granted, canAskAgain }: PermissionResponse): PermissionStatus {
+  if (granted) return 'granted';
+  return canAskAgain ? 'askable' : 'blocked';
+}
