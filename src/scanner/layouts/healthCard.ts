@@ -1,0 +1,37 @@
+import type { RecognizedLine } from '@/device/textRecognizer';
+import { findTextBeside, listTextsBelow } from '../geometry/labels';
+import { findDates, parseDate } from '../text/printedDates';
+import { parseName, parsePlace, parseSex } from '../text/printedNames';
+import type { Layout } from './layout';
+
+const ANY_BACK_LABEL = /NOME$|NUMERO|NASCITA/;
+
+/** The labels move between editions, but the card's only other date is its expiry. */
+function readBirthDate(lines: RecognizedLine[]): string | undefined {
+  const dates = findDates(lines.map(({ text }) => text)).sort();
+  return dates.length === 2 ? dates[0] : parseDate(findTextBeside(lines, /^Data di nascita/i));
+}
+
+export const healthCardFront: Layout = {
+  type: 'health_card',
+  keywords: [/^TESSERA/, /SANITARIA/, /DEISERVIZI/, /^PROVINCIA/],
+  readFields: (lines) => ({
+    lastName: parseName(findTextBeside(lines, /^Cognome/i)),
+    firstName: parseName(findTextBeside(lines, /^Nome/i)),
+    sex: parseSex(findTextBeside(lines, /^.*Sesso/i)),
+    birthDate: readBirthDate(lines),
+    birthPlace:
+      parsePlace(findTextBeside(lines, /^Luogo(?: di)?(?: nascita)?/i)) ??
+      parsePlace(findTextBeside(lines, /^(?:di )?nascita/i)),
+  }),
+};
+
+export const healthCardBack: Layout = {
+  type: 'health_card',
+  keywords: [/TESSERAEUROPEA/, /ASSICURAZIONEMALATTIA/, /IDENTIFICAZIONE/, /MINSALUTE/],
+  readFields: (lines) => ({
+    lastName: parseName(listTextsBelow(lines, /^COGNOME/, ANY_BACK_LABEL)[0]),
+    firstName: parseName(listTextsBelow(lines, /^NOME/, ANY_BACK_LABEL)[0]),
+    birthDate: readBirthDate(lines),
+  }),
+};

@@ -1,0 +1,111 @@
+import { maxBy } from 'es-toolkit/array';
+import { states } from 'mrz';
+import { convertToDigits, convertToLetters, countDigits } from '../text/lookAlikes';
+
+/** The parts of a machine-readable zone as they were recognised, before any check. */
+export interface MrzParts {
+  /** The first letter of the zone, or '' when its row is missing. */
+  documentCode: string;
+  rowCount: 2 | 3;
+  issuingState: string;
+  /** The number, its check digit and what follows them: a long number continues there. */
+  numberText: string;
+  /** `YYMMDD` and a check digit. */
+  birthText: string;
+  expiryText: string;
+  sex: string;
+  nameText: string;
+}
+
+const DATE_LENGTH = 7;
+const STATE_LENGTH = 3;
+const STATE_INDEX = 2;
+/** The index of the sex is 7 in a zone of three rows and 20 in one of two, give or take errors. */
+const SEX_INDEXES = [7, 20, 6, 8, 9, 10, 18, 19, 21, 22, 23];
+const MAX_THREE_ROW_SEX_INDEX = 10;
+const MIN_DATE_DIGIT_COUNT = 9;
+
+export function isMrzRow(text: string): boolean {
+  return /[<«‹].*[<«‹]|«/.test(text) || /^[\w<]{26,}$/.test(text.replace(/ /, ''));
+}
+
+/** A space can stand for a filler only between two letters. */
+function normalizeRow(text: string): string {
+  return text
+    .toUpperCase()
+    .replaceAll('«', '<<')
+    .replaceAll('‹', '<')
+    .replace(/^[^\w<]+|(?<![A-Z]) | (?![A-Z])/g, '');
+}
+
+function removeSpaces(text: string): string {
+  return text.replaceAll(' ', '');
+}
+
+/** Finds the one pattern that every format has: birth date, sex and expiry date. */
+function findDateRow(
+  rows: string[],
+): { rowIndex: number; before: string; sex: string; after: string } | undefined {
+  const candidates = rows.map(removeSpaces).flatMap((row, rowIndex) =>
+    SEX_INDEXES.map((sexIndex) => {
+      const before = row.slice(0, sexIndex);
+      const after = row.slice(sexIndex + 1);
+      const dateText = before.slice(-DATE_LENGTH) + after.slice(0, DATE_LENGTH);
+      const digitCount = countDigits(dateText.replaceAll('O', '0'));
+      return { rowIndex, before, sex: row.charAt(sexIndex), after, digitCount };
+    }),
+  );
+  return maxBy(
+    candidates.filter(
+      ({ sex, digitCount }) => /\D/.test(sex) && digitCount >= MIN_DATE_DIGIT_COUNT,
+    ),
+    ({ sex, digitCount }) => digitCount + (/[MF]/.test(sex) ? 2 : 0),
+  );
+}
+
+/** Splits the first row after its issuing state, which a lost or added character can shift. */
+function splitFirstRow(
+  row: string,
+  nationality: string,
+): { issuingState: string; remainder: string } {
+  const text = removeSpaces(row.slice(0, 7)) + row.slice(7);
+  const getState = (index: number): string =>
+    convertToLetters(text.slice(index, index + STATE_LENGTH));
+  const stateIndex =
+    getState(STATE_INDEX) in states
+      ? STATE_INDEX
+      : ([2, 3, 1, 4].find((index) => getState(index) === nationality) ?? STATE_INDEX);
+  return { issuingState: getState(stateIndex), remainder: text.slice(stateIndex + STATE_LENGTH) };
+}
+
+/** Finds the zone among the rows of a side, whatever the length of its rows. */
+export function locateMrz(sideRows: string[]): MrzParts | undefined {
+  const rows = sideRows
+    .filter(isMrzRow)
+    .map(normalizeRow)
+    .filter((row) => /\w.*\w/.test(row));
+  const dateRow = findDateRow(rows);
+  if (!dateRow || !rows.some((row) => row.includes('<'))) return undefined;
+
+  const { rowIndex, before, sex, after } = dateRow;
+  const hasThreeRows = before.length <= MAX_THREE_ROW_SEX_INDEX;
+  const beforeBirth = before.slice(0, -DATE_LENGTH);
+  const afterExpiry = after.slice(DATE_LENGTH);
+  const nationality = hasThreeRows
+    ? afterExpiry.slice(0, STATE_LENGTH)
+    : beforeBirth.slice(-STATE_LENGTH);
+  const firstRow = rows[rowIndex - 1] ?? '';
+  const { issuingState, remainder } = splitFirstRow(firstRow, convertToLetters(nationality));
+  return {
+    documentCode: convertToLetters(firstRow.charAt(0)),
+    rowCount: hasThreeRows ? 3 : 2,
+    issuingState,
+    numberText: hasThreeRows
+      ? removeSpaces(remainder)
+      : beforeBirth.slice(0, Math.max(10, beforeBirth.length - STATE_LENGTH)) + afterExpiry,
+    birthText: convertToDigits(before.slice(-DATE_LENGTH)),
+    expiryText: convertToDigits(after.slice(0, DATE_LENGTH)),
+    sex,
+    nameText: hasThreeRows ? (rows[rowIndex + 1] ?? '') : remainder,
+  };
+}

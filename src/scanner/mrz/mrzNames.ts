@@ -1,0 +1,86 @@
+import { uniq } from 'es-toolkit/array';
+import { deburr } from 'es-toolkit/string';
+import { convertToLetters } from '../text/lookAlikes';
+
+export interface FullName {
+  lastName: string;
+  firstName: string;
+}
+
+/** The letters that recognition returns for the filler `<`. */
+const FILLER_LETTERS = 'KSCEQUX';
+const ONLY_FILLERS_PATTERN = new RegExp(`^[<${FILLER_LETTERS}]*$`);
+const TRAILING_FILLERS_PATTERN = new RegExp(`(?:<|[KCQ]{3}|E{3})[<${FILLER_LETTERS}]*$`);
+/** What `<<` becomes with a filler misread or a letter added, likeliest first. */
+const DAMAGED_SEPARATORS = [
+  /(?=(<[KSCE]))/g,
+  /(?=(<[KSCE][<KSCE]))/g,
+  /(?=(<[KSCE]<[KSCE]))/g,
+  /(?=([KSCE][<KSCE]))/g,
+  /(?=(<))/g,
+];
+/** ICAO lets a state write these letters with one character or with two. */
+const TRANSLITERATIONS: Record<string, string> = {
+  Ä: 'AE?',
+  Å: 'AA?',
+  Ö: 'OE?',
+  Ø: 'OE?',
+  Ü: 'UE?',
+};
+
+function splitAtDamagedSeparators(text: string): FullName[] {
+  return DAMAGED_SEPARATORS.flatMap((pattern) => [...text.matchAll(pattern)]).map(
+    ({ index, 1: separator = '' }) => ({
+      lastName: text.slice(0, index),
+      firstName: text.slice(index + separator.length),
+    }),
+  );
+}
+
+function listInterpretations(nameText: string): FullName[] {
+  const [beforePadding = ''] = nameText.split('<<<<');
+  const [lastName = '', firstName = ''] = beforePadding.split(/<{2,}/);
+  const names = [
+    { lastName, firstName },
+    ...(ONLY_FILLERS_PATTERN.test(firstName) ? splitAtDamagedSeparators(lastName) : []),
+  ];
+
+  // A final `<E` is an initial in a clean row, and a misread filler in a row that has others.
+  const isPaddingClean =
+    !/[A-Z]/.test(nameText.slice(lastName.length + firstName.length + 2)) &&
+    !/([A-Z])\1\1/.test(nameText);
+  return names.flatMap((name) => {
+    const trimmed = { ...name, firstName: name.firstName.replace(TRAILING_FILLERS_PATTERN, '') };
+    return isPaddingClean ? [name, trimmed] : [trimmed, name];
+  });
+}
+
+function replaceFillers(text: string): string {
+  return text.replaceAll('<', ' ').trim();
+}
+
+/**
+ * Lists the names that an MRZ name field can stand for, the most literal first. No check digit
+ * covers names, so only the print or the tax code can tell a misread filler from a letter.
+ */
+export function listMrzNames(nameText: string): FullName[] {
+  const text = convertToLetters(deburr(nameText)).replace(/[^A-Z ]/g, '<');
+  return uniq([text.replaceAll(' ', '<'), text.replaceAll(' ', '')])
+    .flatMap(listInterpretations)
+    .map((name) => ({
+      lastName: replaceFillers(name.lastName),
+      firstName: replaceFillers(name.firstName),
+    }));
+}
+
+/** Returns whether `mrzName` is a way to write `printedName` without accents and punctuation. */
+export function isMrzSpelling(mrzName: string, printedName: string): boolean {
+  const characterPatterns = Array.from(printedName, (character) => {
+    if (character === "'") return ' ?';
+    return (
+      TRANSLITERATIONS[character] ??
+      deburr(character).toUpperCase().replace('-', ' ').replace('.', '')
+    );
+  });
+  return new RegExp(`^${characterPatterns.join('')}$`).test(mrzName);
+}

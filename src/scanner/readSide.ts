@@ -1,0 +1,82 @@
+import { maxBy } from 'es-toolkit/array';
+import type { RecognizedLine } from '@/device/textRecognizer';
+import { sanitizeText } from '@/shared/text/sanitizeText';
+import { joinWords, listRows } from './geometry/joinLines';
+import { matchesLabel } from './geometry/labels';
+import { straightenLines } from './geometry/straightenLines';
+import { drivingLicenceBack, drivingLicenceFront } from './layouts/drivingLicence';
+import { electronicIdCardBack, electronicIdCardFront } from './layouts/electronicIdCard';
+import { healthCardBack, healthCardFront } from './layouts/healthCard';
+import type { Layout, PrintedFields } from './layouts/layout';
+import { paperIdCardInside, paperIdCardOutside } from './layouts/paperIdCard';
+import { foreignCardFront, passport } from './layouts/passport';
+import { isMrzRow } from './mrz/locateMrz';
+import { type Mrz, readMrz } from './mrz/readMrz';
+import type { ScannedDocumentType } from './scannedDocument';
+import { findTaxCode, type PrintedTaxCode } from './text/printedCodes';
+
+/** Everything that one photo says, source by source. */
+export interface Side {
+  /** Undefined when the photo shows no known document. */
+  type: ScannedDocumentType | undefined;
+  layout: Layout | undefined;
+  printed: PrintedFields;
+  mrz: Mrz | undefined;
+  taxCode: PrintedTaxCode | undefined;
+  /** Every line outside the MRZ. */
+  texts: string[];
+}
+
+const LAYOUTS = [
+  electronicIdCardFront,
+  electronicIdCardBack,
+  passport,
+  foreignCardFront,
+  drivingLicenceFront,
+  drivingLicenceBack,
+  paperIdCardInside,
+  paperIdCardOutside,
+  healthCardFront,
+  healthCardBack,
+];
+/** One keyword can be on a receipt or a letter. */
+const MIN_KEYWORD_COUNT = 2;
+// No document comes near these limits. They bound the work on a photo of something else.
+const MAX_LINE_COUNT = 150;
+const MAX_LINE_LENGTH = 150;
+
+function prepareLines(lines: RecognizedLine[]): RecognizedLine[] {
+  const cleanLines = lines
+    .slice(0, MAX_LINE_COUNT)
+    .map(({ text, frame }) => ({ text: sanitizeText(text.slice(0, MAX_LINE_LENGTH)), frame }))
+    .filter(({ text, frame }) => text !== '' && frame.bottom >= frame.top);
+  return joinWords(straightenLines(cleanLines));
+}
+
+function detectLayout(texts: string[]): Layout | undefined {
+  const matches = LAYOUTS.map((layout) => ({
+    layout,
+    count: layout.keywords.filter((keyword) => texts.some((text) => matchesLabel(text, keyword)))
+      .length,
+  }));
+  return maxBy(
+    matches.filter(({ count }) => count >= MIN_KEYWORD_COUNT),
+    ({ count }) => count,
+  )?.layout;
+}
+
+export function readSide(recognizedLines: RecognizedLine[], currentDate: string): Side {
+  const lines = prepareLines(recognizedLines);
+  const printedLines = lines.filter(({ text }) => !isMrzRow(text));
+  const texts = printedLines.map(({ text }) => text);
+  const layout = detectLayout(texts);
+  const mrz = readMrz(listRows(lines));
+  return {
+    type: mrz?.type ?? layout?.type,
+    layout,
+    printed: layout?.readFields(printedLines) ?? {},
+    mrz,
+    taxCode: layout || mrz ? findTaxCode(texts, currentDate) : undefined,
+    texts,
+  };
+}

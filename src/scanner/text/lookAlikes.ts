@@ -1,0 +1,62 @@
+import { uniq } from 'es-toolkit/array';
+
+/** The characters that recognition confuses with each digit, from 0 to 9, likeliest first. */
+const LOOK_ALIKES = ['OQD', 'IL|', 'Z', '', 'A', 'S$', 'G', 'T/', 'B', ''];
+/** A text that needs more substitutions than this to fit a shape is some other text. */
+const MAX_SUBSTITUTION_COUNT = 4;
+
+function findSimilarDigit(character: string): string | undefined {
+  const digit = LOOK_ALIKES.findIndex((characters) => characters.includes(character));
+  return digit === -1 ? undefined : String(digit);
+}
+
+function listSimilarLetters(digit: string | undefined): string[] {
+  return LOOK_ALIKES[Number(digit)]?.match(/[A-Z]/g) ?? [];
+}
+
+export function convertToDigits(text: string): string {
+  return text.toUpperCase().replace(/\D/g, (character) => findSimilarDigit(character) ?? character);
+}
+
+export function convertToLetters(text: string): string {
+  return text.toUpperCase().replace(/\d/g, (digit) => listSimilarLetters(digit)[0] ?? digit);
+}
+
+export function countDigits(text: string): number {
+  return text.replace(/\D/g, '').length;
+}
+
+function listOptions(character: string, slot: string): string[] {
+  const digit = /\d/.test(character) ? character : findSimilarDigit(character);
+  const digits = digit ? [digit] : [];
+  const isLetter = /[A-Z]/.test(character);
+  if (slot === 'A') return isLetter ? [character] : listSimilarLetters(digit);
+  return slot === '*' && isLetter ? [character, ...digits] : digits;
+}
+
+function substituteCharacters(text: string, shape: string): string[] {
+  const options = Array.from(shape, (slot, index) => listOptions(text.charAt(index), slot));
+  const substitutions = options.filter((list, index) => !list.includes(text.charAt(index)));
+  if (text.length !== shape.length || substitutions.length > MAX_SUBSTITUTION_COUNT) return [];
+  return options.reduce(
+    (prefixes, list) => prefixes.flatMap((prefix) => list.map((option) => prefix + option)),
+    [''],
+  );
+}
+
+/**
+ * Lists the codes of the given shape that `text` can be a misreading of, likeliest first. In
+ * `shape`, `A` is a letter, `9` a digit and `*` either.
+ */
+export function fitShape(text: string, shape: string): string[] {
+  const code = text.replaceAll('l', '1').toUpperCase();
+  if (code.length !== shape.length + 1) return substituteCharacters(code, shape);
+
+  // An undecided recogniser emits both readings of one character, such as `O0`.
+  const shortenedCodes = Array.from(code).flatMap((character, index) =>
+    [code.charAt(index - 1), code.charAt(index + 1)].includes(findSimilarDigit(character) ?? '?')
+      ? [code.slice(0, index) + code.slice(index + 1)]
+      : [],
+  );
+  return uniq(shortenedCodes.flatMap((shortened) => substituteCharacters(shortened, shape)));
+}
