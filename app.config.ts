@@ -1,0 +1,109 @@
+// Lets this file import other TypeScript files.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { version } from './package.json';
+import { firebaseFiles, hasCrashlytics } from './plugins/firebaseFiles';
+import { palettes } from './src/theme/palettes';
+
+const APPLICATION_ID = 'app.cipresso.mobile';
+
+// Android's release build blocks plain HTTP, but iOS always allows it on the local network.
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+if (process.env.NODE_ENV === 'production' && /^\s*http:/i.test(serverUrl)) {
+  throw new Error(`A release needs an https address: EXPO_PUBLIC_SERVER_URL=${serverUrl}`);
+}
+
+const permissionPrompts = {
+  en: {
+    NSCameraUsageDescription:
+      'Cipresso uses the camera to read identity documents on this device and to take the photo of the deceased.',
+    NSPhotoLibraryUsageDescription: 'Cipresso uses only the photo of the deceased that you choose.',
+  },
+  it: {
+    NSCameraUsageDescription:
+      'Cipresso usa la fotocamera per leggere i documenti d’identità su questo dispositivo e per scattare la foto del defunto.',
+    NSPhotoLibraryUsageDescription: 'Cipresso usa solo la foto del defunto che scegli.',
+  },
+};
+
+// ML Kit's pods are static frameworks, which Firebase's default Swift packages do not allow.
+const crashlyticsPlugins: NonNullable<ExpoConfig['plugins']> = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  [
+    'expo-build-properties',
+    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+  ],
+];
+
+const config: ExpoConfig = {
+  name: 'Cipresso',
+  slug: 'cipresso',
+  version,
+  scheme: 'cipresso',
+  platforms: ['android', 'ios'],
+  // The app itself keeps a phone in portrait, except on the signature pad.
+  orientation: 'default',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: palettes.light.accent,
+  locales: { en: { ios: permissionPrompts.en }, it: { ios: permissionPrompts.it } },
+  extra: { hasCrashlytics },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    supportsTablet: true,
+    googleServicesFile: firebaseFiles.ios,
+    infoPlist: { ...permissionPrompts.en, CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    predictiveBackGestureEnabled: false,
+    googleServicesFile: firebaseFiles.android,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: palettes.dark.accentSurface,
+    },
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    [
+      './plugins/withAndroidAccentColor',
+      { light: palettes.light.accent, dark: palettes.dark.accent },
+    ],
+    './plugins/withoutIosDatabaseBackup',
+    './plugins/withoutPushNotifications',
+    'expo-router',
+    'expo-background-task',
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-camera',
+      { microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    ['expo-image-picker', { microphonePermission: false }],
+    ['expo-localization', { supportedLocales: Object.keys(permissionPrompts) }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: palettes.light.accent },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        imageWidth: 160,
+        image: './assets/splash-light.png',
+        backgroundColor: palettes.light.background,
+        dark: { image: './assets/splash-dark.png', backgroundColor: palettes.dark.background },
+      },
+    ],
+    ...(hasCrashlytics ? crashlyticsPlugins : []),
+  ],
+};
+
+export default config;

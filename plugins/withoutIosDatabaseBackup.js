@@ -1,0 +1,30 @@
+const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+
+const EXCLUDE_FROM_BACKUP_SWIFT = `    var databaseDirectory = FileManager.default
+      .urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite")
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: databaseDirectory, withIntermediateDirectories: true)
+    try? databaseDirectory.setResourceValues(resourceValues)`;
+
+/**
+ * Keeps expo-sqlite's directory out of iCloud and computer backups, where a copy would outlive the
+ * wipe. iOS offers this only as a file attribute, so the app delegate sets it at launch. Prebuild
+ * fails if the template no longer has the anchor line.
+ *
+ * @type {import('expo/config-plugins').ConfigPlugin}
+ */
+module.exports = function withoutIosDatabaseBackup(config) {
+  return withAppDelegate(config, (modConfig) => {
+    modConfig.modResults.contents = CodeGenerator.mergeContents({
+      tag: 'exclude-database-from-backup',
+      src: modConfig.modResults.contents,
+      newSrc: EXCLUDE_FROM_BACKUP_SWIFT,
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return modConfig;
+  });
+};
