@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServiceRecord } from '@/db/serviceRecord';
 import type { ServiceRepository } from '@/db/serviceRepository';
@@ -10,6 +11,8 @@ export interface SendQueueState {
   loadState: 'loading' | 'loaded' | 'failed';
   /** The services in To send, Sending and To correct, in all of the user's homes. */
   services: ServiceRecord[];
+  /** The other unsent services, the most recently edited first. */
+  drafts: ServiceRecord[];
   progress: UploadProgress | null;
   reloadQueue: () => Promise<void>;
 }
@@ -30,10 +33,11 @@ export function createSendQueueStore({
 }: SendQueueDependencies): SendQueueStore {
   const reloadQueue = coalesceRuns(async () => {
     try {
-      const queuedServices = (await services.listUnsent()).filter(
-        ({ status }) => status !== 'draft',
+      const [drafts, queuedServices] = partition(
+        await services.listUnsent(),
+        ({ status }) => status === 'draft',
       );
-      store.setState({ loadState: 'loaded', services: queuedServices });
+      store.setState({ loadState: 'loaded', services: queuedServices, drafts });
     } catch (error) {
       crashReporter.reportError(error, 'loadSendQueue');
       store.setState({ loadState: 'failed' });
@@ -42,6 +46,7 @@ export function createSendQueueStore({
   const store = createStore<SendQueueState>(() => ({
     loadState: 'loading',
     services: [],
+    drafts: [],
     progress: null,
     reloadQueue,
   }));
