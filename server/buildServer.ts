@@ -16,11 +16,13 @@ import { logSerializers } from './http/logSerializers';
 import { registerOpenApi } from './http/registerOpenApi';
 import { registerAccessLogRoutes } from './routes/accessLogRoutes';
 import { registerAuthRoutes } from './routes/authRoutes';
+import { registerDocumentPageRoute, registerDocumentRoutes } from './routes/documentRoutes';
 import { registerHealthRoutes } from './routes/healthRoutes';
 import { registerMediaRoutes } from './routes/mediaRoutes';
 import { registerRuleRoutes } from './routes/ruleRoutes';
 import { registerScheduleRoutes } from './routes/scheduleRoutes';
 import { registerServiceRoutes } from './routes/serviceRoutes';
+import { registerSsoRoutes } from './routes/ssoRoutes';
 import { registerSubmissionRoutes } from './routes/submissionRoutes';
 import type { ServerContext } from './serverContext';
 
@@ -65,6 +67,8 @@ export async function buildServer(context: ServerContext): Promise<ApiServer> {
 
   registerHealthRoutes(server, context);
   registerAuthRoutes(server, context);
+  registerSsoRoutes(server, context);
+  registerDocumentPageRoute(server, context);
   await server.register(async (scope: ApiServer) => {
     requireAuthentication(scope, context);
     registerRuleRoutes(scope, context);
@@ -72,6 +76,7 @@ export async function buildServer(context: ServerContext): Promise<ApiServer> {
     registerServiceRoutes(scope, context);
     registerSubmissionRoutes(scope, context);
     registerMediaRoutes(scope, context);
+    registerDocumentRoutes(scope, context);
     registerAccessLogRoutes(scope, context);
   });
   return server;

@@ -1,4 +1,10 @@
-import { createHmac, hash } from 'node:crypto';
+import { createHmac, hash, randomBytes } from 'node:crypto';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export function createRandomToken(): string {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
 
 export function computeSha256(data: string | Uint8Array): string {
   return hash('sha256', data);

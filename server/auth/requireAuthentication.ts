@@ -9,6 +9,7 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** Set only on the routes behind `requireAuthentication`. */
     user: User;
+    sessionId: string;
   }
 }
 
@@ -25,7 +26,8 @@ export function requireAuthentication(scope: ApiServer, context: ServerContext):
     const accessToken = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const sessionId = accessToken && (await verifyAccessToken(context, accessToken));
     const user = sessionId && (await findSessionUser(context.database, sessionId));
-    if (!user) throw new HttpError('unauthorized');
+    if (!sessionId || !user) throw new HttpError('unauthorized');
     request.user = user;
+    request.sessionId = sessionId;
   });
 }

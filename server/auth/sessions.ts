@@ -1,17 +1,14 @@
-import { randomBytes } from 'node:crypto';
 import { subHours } from 'date-fns/subHours';
 import { sql, type RawBuilder } from 'kysely';
 import { SESSION_LIFETIME_DAYS, type SessionResponse } from '@/shared/contract/auth';
 import type { User } from '@/shared/model/user';
 import type { Database } from '../db/database';
 import { listUserHomes } from '../homes/homes';
-import { computeKeyedHash, computeSha256 } from '../hashing';
+import { computeKeyedHash, computeSha256, createRandomToken } from '../hashing';
 import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { signAccessToken } from './accessTokens';
 import { selectEnabledUsers } from './users';
-
-const REFRESH_TOKEN_BYTE_COUNT = 32;
 
 /** A session that was last refreshed at or before this instant has expired. */
 function getExpiryCutoff(now: Date): Date {
@@ -49,7 +46,7 @@ export async function createSession(
   context: ServerContext,
   userId: string,
 ): Promise<SessionResponse> {
-  const refreshToken = randomBytes(REFRESH_TOKEN_BYTE_COUNT).toString('base64url');
+  const refreshToken = createRandomToken();
   const { id } = await context.database
     .insertInto('sessions')
     .values({ userId, tokenHash: computeSha256(refreshToken), refreshedAt: context.clock.now() })

@@ -3,11 +3,13 @@ import { type Migration, Migrator, sql } from 'kysely';
 import type { Database } from './database';
 import { createAccounts } from './migrations/createAccounts';
 import { createServices } from './migrations/createServices';
+import { createShortLivedTokens } from './migrations/createShortLivedTokens';
 
 /** SQL scripts, applied in the order of their names. A released one never changes. */
 export const migrationScripts: Record<string, string> = {
   '001_create_accounts': createAccounts,
   '002_create_services': createServices,
+  '003_create_short_lived_tokens': createShortLivedTokens,
 };
 
 function createMigration(script: string): Migration {

@@ -1,4 +1,5 @@
 import type { Generated } from 'kysely';
+import type { DocumentKind } from '@/shared/contract/documents';
 import type { MediaKind } from '@/shared/model/media';
 import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { Role } from '@/shared/model/user';
@@ -112,6 +113,23 @@ export interface AuditLogTable {
   serverTime: Date;
 }
 
+interface SsoCodeTable {
+  codeHash: string;
+  codeChallenge: string;
+  userId: string;
+  expiresAt: Date;
+}
+
+interface DocumentLinkTable {
+  tokenHash: string;
+  homeId: string;
+  serviceId: string;
+  kind: DocumentKind;
+  /** Null for a link that the office created. */
+  sessionId: string | null;
+  expiresAt: Date;
+}
+
 export interface Tables {
   homes: HomeTable;
   users: UserTable;
@@ -124,4 +142,6 @@ export interface Tables {
   assignments: AssignmentTable;
   media: MediaTable;
   auditLog: AuditLogTable;
+  ssoCodes: SsoCodeTable;
+  documentLinks: DocumentLinkTable;
 }

@@ -3,6 +3,20 @@ import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { Signature } from '@/shared/model/signature';
 import type { Database } from '../db/database';
 
+/** Returns the signatures of every version, newest first. */
+export async function listHeldSignatures(
+  database: Database,
+  remoteId: string,
+): Promise<Signature[]> {
+  const versions = await database
+    .selectFrom('serviceVersions')
+    .select(sql<Signature[]>`content -> 'signatures'`.as('signatures'))
+    .where('serviceId', '=', remoteId)
+    .orderBy('version', 'desc')
+    .execute();
+  return versions.flatMap(({ signatures }) => signatures);
+}
+
 /**
  * Returns `content` with the office's own record of each signature that any version has held. So
  * an edit can remove a signature, but cannot move it to another statement, signer or time.
@@ -12,18 +26,10 @@ export async function restoreHeldSignatures(
   remoteId: string,
   content: ServiceContent,
 ): Promise<ServiceContent> {
-  const versions = await database
-    .selectFrom('serviceVersions')
-    .select(sql<Signature[]>`content -> 'signatures'`.as('signatures'))
-    .where('serviceId', '=', remoteId)
-    .orderBy('version', 'desc')
-    .execute();
-  const heldSignatures = versions.flatMap(({ signatures }) => signatures);
+  const heldSignatures = await listHeldSignatures(database, remoteId);
   const signatures = content.signatures.map(
     (signature) =>
-      heldSignatures.find(
-        ({ remoteKey, id }) => id === signature.id || remoteKey === signature.remoteKey,
-      ) ?? signature,
+      heldSignatures.find(({ id }) => id.toLowerCase() === signature.id.toLowerCase()) ?? signature,
   );
   return { ...content, signatures };
 }
