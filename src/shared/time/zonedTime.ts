@@ -37,7 +37,7 @@ export function toWallTime(instant: Date | string | number, timeZone: string): W
   const { year, month, day, hour, minute } = Object.fromEntries(
     parts.map((part) => [part.type, part.value]),
   );
-  return { date: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  return { date: `${year?.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
 function parseAsUtcMs({ date, time }: WallTime): number {
