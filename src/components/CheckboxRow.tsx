@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 interface CheckboxRowProps {
   label: string;
   description?: string;
+  accessibilityLabel?: string;
   checked: boolean;
   onChange: (checked: boolean) => void;
 }
@@ -15,6 +16,7 @@ interface CheckboxRowProps {
 export function CheckboxRow({
   label,
   description,
+  accessibilityLabel = label,
   checked,
   onChange,
 }: CheckboxRowProps): ReactNode {
@@ -22,7 +24,7 @@ export function CheckboxRow({
   return (
     <Touchable
       accessibilityRole="checkbox"
-      accessibilityLabel={label}
+      accessibilityLabel={accessibilityLabel}
       accessibilityHint={description}
       aria-checked={checked}
       onPress={() => onChange(!checked)}

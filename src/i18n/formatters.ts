@@ -24,6 +24,8 @@ export interface Formatters {
   formatTime(instant: Instant): string;
   /** "8 January 2027, 09:38" */
   formatDateTime(instant: Instant): string;
+  /** "Friday 8 January 2027, 09:38" */
+  formatWeekdayDateTime(instant: Instant): string;
   /** "Today, 07:12" or "Monday 11 January, 15:00" */
   formatDayAndTime(instant: Instant, now: Date): string;
   /** "just now", "08:55", "yesterday", "Wednesday" or "28/12/2026" */
@@ -87,6 +89,11 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
     formatDateTime(instant) {
       const { date, time } = toWallTime(instant, timeZone);
       return `${formatLongDate(date)}, ${time}`;
+    },
+
+    formatWeekdayDateTime(instant) {
+      const { date, time } = toWallTime(instant, timeZone);
+      return `${upperFirst(formatDate(date, 'EEEE d MMMM yyyy'))}, ${time}`;
     },
 
     formatDayAndTime(instant, now) {

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ServiceRecord } from '@/db/serviceRecord';
+import { createDraftFromContent } from '@/intake/draft/createDraft';
+import type { OfficeCopy } from '@/shared/contract/services';
+import { isTransitionAllowed } from '@/shared/model/status';
+import {
+  useCurrentHome,
+  useDependencies,
+  useRuleSet,
+  useUserRuntime,
+} from '@/startup/runtimeHooks';
+import { Button } from '../Button';
+import { useAlert } from '../dialog/useAlert';
+import { openWizard } from '../queue/openWizard';
+
+interface EditButtonProps {
+  copy: OfficeCopy | null;
+  unsentEdit: ServiceRecord | null;
+}
+
+/** Resumes the unsent edit, which needs no office copy, or starts one from the copy. */
+export function EditButton({ copy, unsentEdit }: EditButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const { crashReporter } = useDependencies();
+  const { services } = useUserRuntime();
+  const { timeZone } = useRuleSet(useCurrentHome().id);
+  const showAlert = useAlert();
+
+  async function startEdit(officeCopy: OfficeCopy): Promise<void> {
+    try {
+      const draft = createDraftFromContent(officeCopy.content, timeZone);
+      openWizard(await services.startEdit(officeCopy, draft));
+    } catch (error) {
+      crashReporter.reportError(error, 'startEdit');
+      await showAlert(t('serviceDetail.editFailedTitle'), t('serviceDetail.failedMessage'));
+    }
+  }
+
+  if (unsentEdit) {
+    const isEditable = isTransitionAllowed(unsentEdit.status, 'edit');
+    return (
+      <Button
+        variant="tonal"
+        icon={isEditable ? 'create-outline' : 'eye-outline'}
+        label={t(isEditable ? 'serviceDetail.continueEditing' : 'serviceDetail.viewChanges')}
+        onPress={() => openWizard(unsentEdit.localId)}
+      />
+    );
+  }
+  if (!copy) return null;
+  return (
+    <Button
+      variant="tonal"
+      icon="create-outline"
+      label={t('common.edit')}
+      onPress={() => startEdit(copy)}
+    />
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRuleSet } from '@/startup/runtimeHooks';
+import { spacing, useLayout } from '@/theme';
+import { ScreenScrollView } from '../ScreenScrollView';
+import { FamilyReview } from '../summary/FamilyReview';
+import { ProceduresReview } from '../summary/ProceduresReview';
+import { SignaturesReview } from '../summary/SignaturesReview';
+import { StepReview } from '../summary/StepReview';
+import { DetailHeader, type DetailHeaderProps } from './DetailHeader';
+import { DocumentList } from './DocumentList';
+
+/** Starts with the funeral and the people to call, which staff on their way need first. */
+export function OfficeCopyView(props: DetailHeaderProps): ReactNode {
+  const { isWide } = useLayout();
+  const { homeId, remoteId, version, content } = props.copy;
+  const review = { content, ruleSet: useRuleSet(homeId), mediaSource: { homeId, remoteId } };
+  const columnStyle = [styles.sections, isWide && styles.column];
+
+  return (
+    <ScreenScrollView contentContainerStyle={isWide && styles.wideContent}>
+      <DetailHeader {...props} />
+      <View style={isWide ? styles.columns : styles.sections}>
+        <View style={columnStyle}>
+          <StepReview step="funeral" {...review} />
+          <StepReview step="principal" {...review} />
+          <StepReview step="deceased" {...review} />
+          <StepReview step="death" {...review} />
+        </View>
+        <View style={columnStyle}>
+          <ProceduresReview {...review} />
+          <FamilyReview {...review} />
+          <SignaturesReview {...review} />
+          <DocumentList key={version} homeId={homeId} remoteId={remoteId} />
+        </View>
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideContent: { maxWidth: 1200, paddingHorizontal: spacing.xl },
+  sections: { gap: spacing.md },
+  columns: { flexDirection: 'row', gap: spacing.lg },
+  column: { flex: 1 },
+});

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDependencies } from '@/startup/runtimeHooks';
+import { Button } from '../Button';
+import { useAlert } from '../dialog/useAlert';
+import { returnToTabs } from '../shell/returnToTabs';
+import { useDraftActions } from '../wizard/draftContext';
+import { useSendBlocker } from './SendBlocker';
+
+export function SendButton(): ReactNode {
+  const { t } = useTranslation();
+  const { playLightHaptic } = useDependencies();
+  const { send } = useDraftActions();
+  const showAlert = useAlert();
+  const blocker = useSendBlocker();
+
+  async function handleSend(): Promise<void> {
+    if (!(await send()))
+      return showAlert(t('summary.sendFailedTitle'), t('summary.sendFailedMessage'));
+    playLightHaptic();
+    returnToTabs('/services');
+  }
+
+  return (
+    <Button
+      icon="paper-plane-outline"
+      label={t('summary.send')}
+      disabled={blocker !== null}
+      accessibilityHint={blocker ?? undefined}
+      onPress={handleSend}
+      style={styles.button}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });

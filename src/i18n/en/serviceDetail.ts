@@ -1,0 +1,26 @@
+export const serviceDetail = {
+  reference: 'Service {{reference}}',
+  updated: 'Updated {{timeAgo}}',
+  unsentEdit:
+    "You have changes on this device that haven't been sent. This is the office's version.",
+  continueEditing: 'Continue editing',
+  viewChanges: 'View changes',
+  cachedTitle: 'Saved copy',
+  cachedMessage: 'The office may have a newer version.',
+  offlineMessage: "This service isn't stored on this device. It opens when the connection returns.",
+  unreachableMessage: "This service isn't stored on this device, and the office can't be reached.",
+  goneTitle: 'Service no longer available',
+  goneMessage: 'It was removed or assigned to someone else. Ask the office if you still need it.',
+  failedTitle: "The service couldn't be opened",
+  failedMessage: 'Nothing is lost. Check that this device has free storage, then try again.',
+  editFailedTitle: "Editing couldn't start",
+  documents: {
+    title: 'Documents',
+    onlineOnly: 'Documents open online only and are never stored on this device.',
+    offline: 'Documents need a connection',
+    loadFailed: "The documents couldn't be loaded",
+    empty: 'No documents yet',
+    openFailedTitle: "The document couldn't be opened",
+    openFailedMessage: 'Check the connection, then try again.',
+  },
+};

@@ -1,0 +1,56 @@
+import type { summary as en } from '../en/summary';
+
+export const summary: typeof en = {
+  errorCount_one: "{{count}} dato da correggere prima dell'invio",
+  errorCount_other: "{{count}} dati da correggere prima dell'invio",
+  warningCount_one: '{{count}} dato da controllare',
+  warningCount_other: '{{count}} dati da controllare',
+  warningsDoNotBlock_one: "Non blocca l'invio",
+  warningsDoNotBlock_other: "Non bloccano l'invio",
+  officeMessages: "Dall'ufficio",
+  editSection: 'Modifica: {{section}}',
+  noName: 'Nome non indicato',
+  noDeathDate: 'Data non indicata',
+  noFuneralDate: 'Data da definire',
+  proceduresDone: 'Fatte {{doneCount}} su {{totalCount}}',
+  noProcedures: 'Nessuna necessaria',
+  photo: 'Foto del defunto',
+  send: 'Invia',
+  sendBlockedByErrors_one: "Correggi l'errore per inviare",
+  sendBlockedByErrors_other: 'Correggi {{count}} errori per inviare',
+  sendFailedTitle: 'Servizio non messo in coda',
+  sendFailedMessage:
+    'Nessun dato è andato perso. Controlla che il dispositivo abbia spazio libero, poi invia di nuovo.',
+  family: {
+    add: 'Aggiungi familiare',
+    newTitle: 'Nuovo familiare',
+    editTitle: 'Familiare',
+    edit: 'Modifica: {{name}}',
+    name: 'Nome e cognome',
+    deleteTitle: 'Eliminare {{name}}?',
+    deleteMessage: 'Non comparirà più in questo servizio.',
+    deleteSignedMessage: 'Verrà eliminata anche la sua firma.',
+  },
+  nearestRelatives: {
+    title: 'Parenti più prossimi',
+    explanation:
+      'Decidono sulla cremazione e ne firmano la dichiarazione: il coniuge o, in mancanza, tutti i parenti del grado più vicino. Indica anche gli assenti.',
+    checkbox: 'Parente più prossimo: {{name}}',
+  },
+  signatures: {
+    sign: 'Firma',
+    signAs: 'Firma: {{name}}',
+    signAgain: 'Firma di nuovo',
+    signAgainAs: 'Firma di nuovo: {{name}}',
+    signedAt: 'ha firmato alle {{time}}',
+    signedOn: 'ha firmato il {{date}}',
+    notSigned: 'non ha firmato',
+    outdated: 'ha firmato una dichiarazione precedente',
+    image: 'Firma di {{name}}',
+  },
+  call: {
+    label: 'Chiama {{name}}',
+    unavailableTitle: 'Questo dispositivo non può telefonare',
+    unavailableMessage: 'Componi {{phone}} da un telefono.',
+  },
+};
