@@ -4,6 +4,8 @@ import { Pool } from 'pg';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the locks of an instance that lost its network in mid-transaction. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** The pool or one of its transactions. */
 export type Database = Kysely<Tables>;
@@ -13,6 +15,7 @@ export function createDatabase(databaseUrl: string): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
   });
   // A lost connection emits 'error', on the pool while idle and on the client while in use, and an

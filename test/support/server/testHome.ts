@@ -10,19 +10,36 @@ import type { TestServer } from './testServer';
 
 export const TEST_PASSWORD = 'correct horse battery';
 
+export type TestRequest = Omit<InjectOptions, 'query'> & { query?: Record<string, string> };
+
 /** A signed-in user of one home. */
 export interface TestCaller extends SessionResponse {
   homeId: string;
   /** Injects a request with the access token and the `homeId` query parameter. */
-  sendRequest(
-    options: InjectOptions & { query?: Record<string, string> },
-  ): Promise<LightMyRequestResponse>;
+  sendRequest(options: TestRequest): Promise<LightMyRequestResponse>;
 }
 
 export interface TestHome extends FuneralHome {
   owner: TestCaller;
   operator: TestCaller;
   otherOperator: TestCaller;
+}
+
+export function connectCaller(
+  server: TestServer,
+  session: SessionResponse,
+  homeId: string,
+): TestCaller {
+  return {
+    ...session,
+    homeId,
+    sendRequest: (options) =>
+      server.api.inject({
+        ...options,
+        query: { homeId, ...options.query },
+        headers: { authorization: `Bearer ${session.accessToken}`, ...options.headers },
+      }),
+  };
 }
 
 /** Hashing is slow, so the user has a password only when `password` is given. */
@@ -38,17 +55,7 @@ export async function createTestCaller(
     homeIds: [homeId],
     password,
   });
-  const session = await createSession(server, user.id);
-  return {
-    ...session,
-    homeId,
-    sendRequest: (options) =>
-      server.api.inject({
-        ...options,
-        query: { homeId, ...(options.query as object) },
-        headers: { authorization: `Bearer ${session.accessToken}`, ...options.headers },
-      }),
-  };
+  return connectCaller(server, await createSession(server, user.id), homeId);
 }
 
 /** Creates a home with `fixtureRuleSet`. A home for each test keeps the tests of a file apart. */
