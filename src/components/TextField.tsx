@@ -9,12 +9,15 @@ import {
   useThemeName,
 } from '@/theme';
 import { FieldFrame, type FieldProps } from './FieldFrame';
+import type { FieldMessageProps } from './FieldMessage';
 import { InputBox } from './InputBox';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   /** Sits inside the box, after the text. */
   trailing?: ReactNode;
   mono?: boolean;
+  /** Colours the box, for a message that several inputs share. The default is that of `message`. */
+  tone?: FieldMessageProps['tone'];
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +27,7 @@ export function TextField({
   message,
   trailing,
   mono = false,
+  tone = message?.tone,
   style,
   onFocus,
   onBlur,
@@ -37,7 +41,7 @@ export function TextField({
 
   return (
     <FieldFrame label={label} required={required} message={message}>
-      <InputBox isFocused={isFocused} tone={message?.tone}>
+      <InputBox isFocused={isFocused} tone={tone}>
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={message?.text}
