@@ -13,8 +13,7 @@ export const wizard = {
     signed: 'Signed',
   },
   saveState: { saved: 'Saved', saving: 'Saving', failed: 'Not saved' },
-  saveFailure:
-    "Your latest changes can't be saved. They stay on this screen: free some space on the device and they will be.",
+  saveFailure: 'Your changes stay on this screen. Free some space on the device to save them.',
   closeUnsaved: {
     title: 'Close without saving?',
     message: "Your latest changes couldn't be saved, and will be lost if you close now.",
@@ -30,7 +29,7 @@ export const wizard = {
     failedTitle: "The draft couldn't be deleted",
     failedMessage: 'It is still on this device. Free some space and try again.',
   },
-  readOnly: 'This service is waiting to be sent, so it can only be read.',
+  readOnly: 'Read-only',
   unavailable: {
     sent: {
       title: 'Service sent',
@@ -81,11 +80,10 @@ export const wizard = {
   },
   procedures: {
     groups: { permits: 'Permits', notices: 'Notices', transport: 'Transport', other: 'Other' },
-    doneCount: '{{done}} of {{total}} done',
     explanation: "The list follows your answers. Open items don't block sending.",
     showOthers_one: "Show {{count}} that doesn't apply",
     showOthers_other: "Show {{count}} that don't apply",
-    hideOthers: "Hide those that don't apply",
+    irrelevant: "Don't apply to this service",
     addNote: 'Add a note: {{procedure}}',
     note: 'Note',
     noteFor: 'Note: {{procedure}}',

@@ -16,7 +16,7 @@ export const wizard: typeof en = {
   },
   saveState: { saved: 'Salvato', saving: 'Salvo…', failed: 'Non salvato' },
   saveFailure:
-    'Impossibile salvare le ultime modifiche. Restano in questa schermata: libera spazio sul dispositivo e verranno salvate.',
+    'Le modifiche restano in questa schermata. Libera spazio sul dispositivo per salvarle.',
   closeUnsaved: {
     title: 'Chiudere senza salvare?',
     message: 'Le ultime modifiche non sono state salvate: se chiudi ora andranno perse.',
@@ -32,7 +32,7 @@ export const wizard: typeof en = {
     failedTitle: 'Impossibile eliminare la bozza',
     failedMessage: 'È ancora su questo dispositivo. Libera spazio e riprova.',
   },
-  readOnly: 'Questo servizio è in attesa di invio e si può solo consultare.',
+  readOnly: 'Sola lettura',
   unavailable: {
     sent: {
       title: 'Servizio inviato',
@@ -88,11 +88,10 @@ export const wizard: typeof en = {
       transport: 'Trasporto',
       other: 'Altro',
     },
-    doneCount: 'Fatte {{done}} su {{total}}',
     explanation: "L'elenco segue le tue risposte. Le pratiche aperte non bloccano l'invio.",
     showOthers_one: 'Mostra {{count}} pratica non prevista',
     showOthers_other: 'Mostra {{count}} pratiche non previste',
-    hideOthers: 'Nascondi le pratiche non previste',
+    irrelevant: 'Non previste per questo servizio',
     addNote: 'Aggiungi una nota: {{procedure}}',
     note: 'Nota',
     noteFor: 'Nota: {{procedure}}',

@@ -1,17 +1,19 @@
 import { isEqual } from 'es-toolkit/predicate';
-import { fieldPaths } from '@/shared/model/fields';
+import { fieldPaths, isFieldExcluded, isFieldPath } from '@/shared/model/fields';
+import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { ServiceDraft } from '@/shared/model/serviceDraft';
 import { getFieldStep, type WizardStep, wizardSteps } from '@/shared/model/steps';
 import type { ValidationError } from '@/shared/model/validationError';
-import { isBlockingIssue, type Issue } from '@/shared/rules/issue';
+import { isBlockingIssue } from '@/shared/rules/issue';
 import { createEmptyDraft } from '../draft/createDraft';
+import type { DraftEvaluation } from '../draft/evaluateDraft';
 
 const emptyFields = createEmptyDraft().fields;
 
 export type StepStatus = 'untouched' | 'complete' | 'error';
 
 interface ProgressState {
-  evaluation: { issues: Issue[] };
+  evaluation: DraftEvaluation;
   officeErrors: ValidationError[];
   visitedSteps: WizardStep[];
 }
@@ -38,6 +40,15 @@ export function inferVisitedSteps(draft: ServiceDraft, currentStep: WizardStep):
   );
 }
 
+/** Returns the step that shows a message about `field`: Summary, when the form has no such control. */
+export function getMessageStep(content: ServiceContent, field: string): WizardStep {
+  const step = getFieldStep(field);
+  const hasControl = isFieldPath(field)
+    ? !isFieldExcluded(content, field) && !field.endsWith('.source')
+    : field === 'photo' || step === 'procedures';
+  return hasControl ? step : 'summary';
+}
+
 /** Counts the fields of `step` that have a blocking issue or an office message. */
 export function countStepErrors(
   { evaluation, officeErrors }: ProgressState,
@@ -45,7 +56,7 @@ export function countStepErrors(
 ): number {
   const fields = [...evaluation.issues.filter(isBlockingIssue), ...officeErrors]
     .map(({ field }) => field)
-    .filter((field) => getFieldStep(field) === step);
+    .filter((field) => getMessageStep(evaluation.content, field) === step);
   return new Set(fields).size;
 }
 

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { listRemainingErrors } from '@/db/draftChanges';
 import type { StoredService } from '@/db/serviceRecord';
 import { getAutofillResetValues } from '@/intake/autofill/taxCodeAutofill';
-import { type DraftEvaluation, evaluateDraft } from '@/intake/draft/evaluateDraft';
+import { evaluateDraft } from '@/intake/draft/evaluateDraft';
 import {
   assignFields,
   deleteFamilyMember,
@@ -12,11 +12,12 @@ import {
   upsertFamilyMember,
   upsertSignature,
 } from '@/intake/editing/draftEdits';
-import { inferVisitedSteps, listStepsPassed } from '@/intake/form/stepProgress';
+import { getMessageStep, inferVisitedSteps, listStepsPassed } from '@/intake/form/stepProgress';
 import type { Procedure } from '@/shared/model/serviceContent';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
-import { getFieldStep, type WizardStep, wizardSteps } from '@/shared/model/steps';
+import { type WizardStep, wizardSteps } from '@/shared/model/steps';
 import type { RuleSet } from '@/shared/rules/ruleSet';
+import { toWallTime } from '@/shared/time/zonedTime';
 import type { DraftDependencies } from './draftDependencies';
 import { createDraftPersistence } from './draftPersistence';
 import type { DraftActions, DraftState, DraftStore } from './draftState';
@@ -30,20 +31,31 @@ export function createDraftStore(
   initialRuleSet: RuleSet,
   dependencies: DraftDependencies,
 ): DraftStore {
-  const { localId, remoteId, baseContent, status, currentStep } = service;
-  const evaluate = (draft: ServiceDraft, ruleSet: RuleSet): DraftEvaluation =>
-    evaluateDraft(draft, { ruleSet, baseContent, now: dependencies.clock.now() });
+  const { localId, homeId, remoteId, baseContent, status, currentStep } = service;
   const wasSubmitted = baseContent !== null || service.errors.length > 0;
+
+  function deriveState(
+    draft: ServiceDraft,
+    ruleSet: RuleSet,
+  ): Pick<DraftState, 'draft' | 'ruleSet' | 'evaluation' | 'currentDate'> {
+    const now = dependencies.clock.now();
+    return {
+      draft,
+      ruleSet,
+      evaluation: evaluateDraft(draft, { ruleSet, baseContent, now }),
+      currentDate: toWallTime(now, ruleSet.timeZone).date,
+    };
+  }
 
   const store = createStore<DraftState>(() => ({
     localId,
+    homeId,
     remoteId,
     baseContent,
     status,
-    draft: service.draft,
-    ruleSet: initialRuleSet,
-    evaluation: evaluate(service.draft, initialRuleSet),
+    ...deriveState(service.draft, initialRuleSet),
     officeErrors: service.errors,
+    hasConflict: service.conflictRemoteId !== null,
     saveState: 'saved',
     step: currentStep,
     visitedSteps: wasSubmitted ? wizardSteps : inferVisitedSteps(service.draft, currentStep),
@@ -59,8 +71,7 @@ export function createDraftStore(
     if (persistence.isLocked() || isEqual(draft, previousDraft)) return;
     persistence.markChanged();
     store.setState({
-      draft,
-      evaluation: evaluate(draft, ruleSet),
+      ...deriveState(draft, ruleSet),
       officeErrors: listRemainingErrors(officeErrors, previousDraft, draft),
     });
   }
@@ -81,10 +92,6 @@ export function createDraftStore(
     if (procedure) editDraft((draft) => updateProcedure(draft, procedure, changes));
   }
 
-  function reevaluate(ruleSet: RuleSet): void {
-    store.setState(({ draft }) => ({ ruleSet, evaluation: evaluate(draft, ruleSet) }));
-  }
-
   function goToStep(nextStep: WizardStep): void {
     const { step, visitedSteps } = store.getState();
     if (nextStep === step || persistence.isLocked()) return;
@@ -98,7 +105,7 @@ export function createDraftStore(
   }
 
   function openField(field: string): void {
-    const step = getFieldStep(field);
+    const step = getMessageStep(store.getState().evaluation.content, field);
     goToStep(step);
     store.setState(({ visitedSteps }) => ({
       requestedField: field,
@@ -125,11 +132,11 @@ export function createDraftStore(
     goToStep,
     openField,
     clearRequestedField: () => store.setState({ requestedField: null }),
-    reevaluate,
+    reevaluate: (ruleSet) => store.setState(({ draft }) => deriveState(draft, ruleSet)),
   };
 
   const draftStore = { ...store, actions };
-  watchTaxCode(draftStore, 'principal', dependencies);
-  watchTaxCode(draftStore, 'deceased', dependencies);
+  watchTaxCode(draftStore, 'principal');
+  watchTaxCode(draftStore, 'deceased');
   return draftStore;
 }

@@ -69,6 +69,7 @@ export function createDraftPersistence(
     // A write that followed the deletion would fail.
     await autosave.flush();
     await services.deleteDraft(localId);
+    store.setState({ saveState: 'saved' });
     return true;
   }
 

@@ -15,6 +15,7 @@ import type { RuleSet } from '@/shared/rules/ruleSet';
 
 export interface DraftState {
   localId: string;
+  homeId: string;
   /** Set, with `baseContent`, on an edit draft. */
   remoteId: string | null;
   baseContent: ServiceContent | null;
@@ -22,8 +23,12 @@ export interface DraftState {
   draft: ServiceDraft;
   ruleSet: RuleSet;
   evaluation: DraftEvaluation;
+  /** Today, in the funeral home's time zone. */
+  currentDate: string;
   /** The office's messages whose fields have not changed since. */
   officeErrors: ValidationError[];
+  /** True after "Changed at office". */
+  hasConflict: boolean;
   saveState: SaveState;
   step: WizardStep;
   /** The steps that the user has been through. Only they report unanswered fields. */

@@ -5,16 +5,10 @@ import {
 } from '@/intake/autofill/taxCodeAutofill';
 import type { FieldPath } from '@/shared/model/fields';
 import type { PersonRole } from '@/shared/model/serviceContent';
-import { toWallTime } from '@/shared/time/zonedTime';
-import type { DraftDependencies } from './draftDependencies';
 import type { DraftState, DraftStore } from './draftState';
 
 /** Keeps `taxCodeDetails` current, and fills the empty fields whenever a valid code is entered. */
-export function watchTaxCode(
-  store: DraftStore,
-  person: PersonRole,
-  { clock }: Pick<DraftDependencies, 'clock'>,
-): void {
+export function watchTaxCode(store: DraftStore, person: PersonRole): void {
   const selectTaxCode = (state: DraftState): string => state.evaluation.content[person].taxCode;
 
   function setDetails(details: TaxCodeDetails | null): void {
@@ -33,8 +27,7 @@ export function watchTaxCode(
   async function loadDetails({ shouldFill }: { shouldFill: boolean }): Promise<void> {
     const state = store.getState();
     const taxCode = selectTaxCode(state);
-    const currentDate = toWallTime(clock.now(), state.ruleSet.timeZone).date;
-    const details = await readTaxCodeDetails(taxCode, person, currentDate);
+    const details = await readTaxCodeDetails(taxCode, person, state.currentDate);
     if (!details || selectTaxCode(store.getState()) !== taxCode) return;
     setDetails(details);
     if (shouldFill) fillEmptyFields(details);

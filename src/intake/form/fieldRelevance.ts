@@ -1,4 +1,4 @@
-import { type FieldPath, isFieldAnswered, isFieldExcluded } from '@/shared/model/fields';
+import { type FieldPath, isFieldAnswered } from '@/shared/model/fields';
 import type { MaritalStatus } from '@/shared/model/options';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
 import type { ValidationError } from '@/shared/model/validationError';
@@ -37,10 +37,9 @@ function isFieldApplicable(path: FieldPath, fields: DraftFields, isBornAbroad: b
   }
 }
 
-/** An optional field that does not apply still shows when it has a value or a message. */
-export function isFieldVisible(state: FormState, path: FieldPath): boolean {
+/** An optional field that does not apply is still relevant when it has a value or a message. */
+export function isFieldRelevant(state: FormState, path: FieldPath): boolean {
   const { content, issues } = state.evaluation;
-  if (isFieldExcluded(content, path)) return false;
   const isBornAbroad = state.taxCodeDetails.deceased?.isBornAbroad ?? false;
   return (
     isFieldApplicable(path, state.draft.fields, isBornAbroad) ||

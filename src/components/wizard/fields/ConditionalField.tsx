@@ -1,0 +1,18 @@
+import { type ReactNode, useState } from 'react';
+import { isFieldRelevant } from '@/intake/form/fieldRelevance';
+import { type FieldPath, isFieldExcluded } from '@/shared/model/fields';
+import { useDraft } from '../draftContext';
+
+interface ConditionalFieldProps {
+  path: FieldPath;
+  children: ReactNode;
+}
+
+/** Shows a field once it is relevant. It then stays, so that emptying it does not remove it. */
+export function ConditionalField({ path, children }: ConditionalFieldProps): ReactNode {
+  const isExcluded = useDraft((state) => isFieldExcluded(state.evaluation.content, path));
+  const isRelevant = useDraft((state) => isFieldRelevant(state, path));
+  const [wasRelevant, setWasRelevant] = useState(isRelevant);
+  if (isRelevant && !wasRelevant) setWasRelevant(true);
+  return wasRelevant && !isExcluded ? children : null;
+}

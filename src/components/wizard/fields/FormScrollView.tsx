@@ -1,0 +1,66 @@
+import { type ReactNode, useMemo, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import { ScreenScrollView } from '@/components/ScreenScrollView';
+import { fieldPaths } from '@/shared/model/fields';
+import { spacing } from '@/theme';
+import { type Form, FormContext, type InputRef } from './formContext';
+
+/** Leaves the section label or the previous field in view, above a field that is scrolled to. */
+const SCROLL_TOP_MARGIN = 96;
+/** Room under the focused input for its message and one row of suggestions. */
+const KEYBOARD_CLEARANCE = 104;
+
+interface FormScrollViewProps {
+  /** The height of whatever rides on top of the keyboard. */
+  keyboardAccessoryHeight: number;
+  children: ReactNode;
+}
+
+export function FormScrollView({
+  keyboardAccessoryHeight,
+  children,
+}: FormScrollViewProps): ReactNode {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const contentRef = useRef<View>(null);
+
+  const form = useMemo((): Form => {
+    const inputRefs = new Map<string, InputRef>();
+    return {
+      registerInput(field, inputRef) {
+        inputRefs.set(field, inputRef);
+        return () => inputRefs.delete(field);
+      },
+      focusNextInput(path) {
+        const nextInput = fieldPaths
+          .slice(fieldPaths.indexOf(path) + 1)
+          .map((nextPath) => inputRefs.get(nextPath)?.current)
+          .find(Boolean);
+        if (nextInput) nextInput.focus();
+        else Keyboard.dismiss();
+      },
+      scrollToView(view) {
+        if (!contentRef.current) return;
+        view.measureLayout(contentRef.current, (_left, top) =>
+          scrollViewRef.current?.scrollTo({
+            y: Math.max(0, top - SCROLL_TOP_MARGIN),
+            animated: false,
+          }),
+        );
+      },
+    };
+  }, []);
+
+  return (
+    <ScreenScrollView
+      ref={scrollViewRef}
+      bottomOffset={keyboardAccessoryHeight + KEYBOARD_CLEARANCE}
+    >
+      <View ref={contentRef} style={styles.content}>
+        <FormContext value={form}>{children}</FormContext>
+      </View>
+    </ScreenScrollView>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md } });

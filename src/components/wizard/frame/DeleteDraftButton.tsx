@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from '@/components/dialog/useConfirm';
+import { IconButton } from '@/components/IconButton';
+import { Row } from '@/components/Row';
+import { useDraft, useDraftActions } from '../draftContext';
+import { leaveWizard } from './leaveWizard';
+
+export function DeleteDraftButton({ variant }: { variant: 'icon' | 'row' }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { deleteDraft } = useDraftActions();
+  const isEditDraft = useDraft((state) => state.baseContent !== null);
+  const label = t('wizard.deleteDraft.action');
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: t('wizard.deleteDraft.title'),
+      message: t(isEditDraft ? 'wizard.deleteDraft.editMessage' : 'wizard.deleteDraft.message'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (await deleteDraft()) return leaveWizard();
+    await confirm({
+      title: t('wizard.deleteDraft.failedTitle'),
+      message: t('wizard.deleteDraft.failedMessage'),
+      confirmLabel: t('common.close'),
+      cancelLabel: null,
+    });
+  }
+
+  return variant === 'icon' ? (
+    <IconButton icon="trash-outline" color="textMuted" label={label} onPress={confirmAndDelete} />
+  ) : (
+    <Row
+      icon="trash-outline"
+      iconColor="textMuted"
+      title={label}
+      titleColor="textMuted"
+      onPress={confirmAndDelete}
+    />
+  );
+}

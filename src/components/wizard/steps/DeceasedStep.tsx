@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AddPhotoButton } from '@/components/photo/AddPhotoButton';
+import { PhotoCard } from '@/components/photo/PhotoCard';
+import { ScanIdButton } from '@/components/scanner/ScanIdButton';
+import { SectionLabel } from '@/components/SectionLabel';
+import { BirthDateChoice, BirthDateField, BirthPlaceField } from '../fields/BirthFields';
+import { ChoiceField } from '../fields/ChoiceField';
+import { ConditionalField } from '../fields/ConditionalField';
+import { FieldCell, FieldRow } from '../fields/FieldRow';
+import { OfficeMessages } from '../fields/OfficeMessages';
+import { ResidenceField } from '../fields/ResidenceField';
+import { TaxCodeField } from '../fields/TaxCodeField';
+import { TextInputField } from '../fields/TextInputField';
+import { IdDocumentSection } from './IdDocumentSection';
+
+export function DeceasedStep(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FieldRow>
+        <FieldCell size="medium">
+          <ScanIdButton person="deceased" />
+        </FieldCell>
+        <FieldCell size="medium">
+          <AddPhotoButton />
+        </FieldCell>
+      </FieldRow>
+      <PhotoCard />
+      <OfficeMessages field="photo" />
+      <FieldRow>
+        <TextInputField path="deceased.firstName" size="medium" />
+        <TextInputField path="deceased.lastName" size="medium" />
+      </FieldRow>
+      <FieldRow>
+        <TaxCodeField person="deceased" />
+      </FieldRow>
+      <BirthDateChoice person="deceased" />
+      <FieldRow>
+        <ChoiceField path="deceased.sex" size="medium" />
+        <BirthDateField person="deceased" />
+        <BirthPlaceField person="deceased" />
+        <ConditionalField path="deceased.citizenship">
+          <TextInputField path="deceased.citizenship" />
+        </ConditionalField>
+      </FieldRow>
+
+      <SectionLabel>{t('wizard.sections.residenceAndFamily')}</SectionLabel>
+      <FieldRow>
+        <ResidenceField />
+      </FieldRow>
+      <FieldRow>
+        <ChoiceField path="deceased.maritalStatus" />
+        <ConditionalField path="deceased.spouseName">
+          <TextInputField path="deceased.spouseName" />
+        </ConditionalField>
+      </FieldRow>
+
+      <IdDocumentSection person="deceased" />
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '@/components/AppText';
+import { Icon, type IconName } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { TextField } from '@/components/TextField';
+import { useLanguage } from '@/i18n/useLanguage';
+import { getProcedureLabel } from '@/intake/form/checklist';
+import { MAX_NOTE_LENGTH } from '@/shared/model/limits';
+import { type ProcedureState, procedureStateSchema } from '@/shared/model/options';
+import { optionLabels } from '@/shared/text/optionLabels';
+import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { useDraft, useDraftActions } from '../draftContext';
+import { privateInputProps } from '../fields/inputPresets';
+
+const stateIcons: Record<ProcedureState, { name: IconName; color: ColorName }> = {
+  todo: { name: 'ellipse-outline', color: 'textMuted' },
+  done: { name: 'checkmark-circle', color: 'success' },
+  not_needed: { name: 'remove-circle-outline', color: 'textMuted' },
+};
+
+export function ProcedureRow({ code }: { code: string }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { setProcedureState, setProcedureNote } = useDraftActions();
+  const ruleSet = useDraft((state) => state.ruleSet);
+  const procedure = useDraft(
+    useShallow(({ evaluation }) =>
+      evaluation.content.procedures.find((item) => item.code === code),
+    ),
+  );
+  const note = useDraft(
+    ({ draft }) => draft.procedures.find((item) => item.code === code)?.note ?? '',
+  );
+  const [isNoteVisible, setIsNoteVisible] = useState(note !== '');
+  if (!procedure) return null;
+
+  const label = getProcedureLabel(procedure, ruleSet, language);
+  const stateOptions = procedureStateSchema.options.map((value) => ({
+    value,
+    label: optionLabels[language].procedureState[value],
+  }));
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.columns}>
+        <View style={styles.heading}>
+          <Icon size={22} {...stateIcons[procedure.state]} />
+          <AppText
+            variant="bodyStrong"
+            color={procedure.state === 'not_needed' ? 'textMuted' : 'text'}
+            style={styles.label}
+          >
+            {label}
+          </AppText>
+          {!isNoteVisible && (
+            <IconButton
+              icon="chatbox-ellipses-outline"
+              color="textMuted"
+              label={t('wizard.procedures.addNote', { procedure: label })}
+              style={styles.noteButton}
+              onPress={() => setIsNoteVisible(true)}
+            />
+          )}
+        </View>
+        <View style={styles.states}>
+          <SegmentedControl
+            label={label}
+            options={stateOptions}
+            value={procedure.state}
+            onChange={(state) => setProcedureState(code, state)}
+          />
+        </View>
+      </View>
+      {isNoteVisible && (
+        <TextField
+          {...privateInputProps}
+          multiline
+          autoFocus={note === ''}
+          maxLength={MAX_NOTE_LENGTH}
+          label={t('wizard.procedures.note')}
+          accessibilityLabel={t('wizard.procedures.noteFor', { procedure: label })}
+          value={note}
+          onChangeText={(text) => setProcedureNote(code, text)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.md,
+  },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.lg },
+  heading: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexBasis: 260,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TOUCH_SIZE,
+  },
+  label: { flex: 1, paddingVertical: spacing.xs },
+  noteButton: { marginRight: -spacing.sm },
+  states: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
+});

@@ -1,0 +1,85 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { SectionLabel } from '@/components/SectionLabel';
+import {
+  type ChecklistGroup,
+  checklistGroups,
+  getProcedureGroup,
+  isProcedureRelevant,
+} from '@/intake/form/checklist';
+import { useDraft, useDraftStore } from '../draftContext';
+import { OfficeMessages } from '../fields/OfficeMessages';
+import { ProcedureRow } from './ProcedureRow';
+
+function ProcedureCard({ title, codes }: { title: string; codes: string[] }): ReactNode {
+  if (codes.length === 0) return null;
+  return (
+    <>
+      <SectionLabel>{title}</SectionLabel>
+      <Card>
+        {codes.map((code) => (
+          <ProcedureRow key={code} code={code} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+interface ProcedureGroupCardProps {
+  group: ChecklistGroup;
+  excludedCodes: string[];
+}
+
+function ProcedureGroupCard({ group, excludedCodes }: ProcedureGroupCardProps): ReactNode {
+  const { t } = useTranslation();
+  const codes = useDraft(
+    useShallow(({ evaluation, ruleSet }) =>
+      evaluation.content.procedures
+        .filter((procedure) => getProcedureGroup(procedure, ruleSet) === group)
+        .map(({ code }) => code)
+        .filter((code) => !excludedCodes.includes(code)),
+    ),
+  );
+  return <ProcedureCard title={t(`wizard.procedures.groups.${group}`)} codes={codes} />;
+}
+
+export function ProceduresStep(): ReactNode {
+  const { t } = useTranslation();
+  const store = useDraftStore();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // Decided on arrival, so that no row vanishes while the user is editing it.
+  const [irrelevantCodes] = useState(() => {
+    const { procedures } = store.getState().evaluation.content;
+    return procedures
+      .filter((procedure) => !isProcedureRelevant(procedure))
+      .map(({ code }) => code);
+  });
+
+  return (
+    <>
+      <AppText variant="caption" color="textMuted">
+        {t('wizard.procedures.explanation')}
+      </AppText>
+      <OfficeMessages field="procedures" />
+      {checklistGroups.map((group) => (
+        <ProcedureGroupCard key={group} group={group} excludedCodes={irrelevantCodes} />
+      ))}
+      {isExpanded ? (
+        <ProcedureCard title={t('wizard.procedures.irrelevant')} codes={irrelevantCodes} />
+      ) : (
+        irrelevantCodes.length > 0 && (
+          <Button
+            variant="text"
+            icon="chevron-down"
+            label={t('wizard.procedures.showOthers', { count: irrelevantCodes.length })}
+            onPress={() => setIsExpanded(true)}
+          />
+        )
+      )}
+    </>
+  );
+}
