@@ -23,6 +23,7 @@ interface RowProps extends AccessibilityProps {
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: PressHandler;
+  onLongPress?: () => void;
 }
 
 /** A row of a `Card` or a `CardListItem`. */
@@ -40,6 +41,7 @@ export function Row({
   trailing,
   hasChevron = false,
   onPress,
+  onLongPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
   const content = (
@@ -77,6 +79,7 @@ export function Row({
   return onPress ? (
     <Touchable
       onPress={onPress}
+      onLongPress={onLongPress}
       unstable_pressDelay={PRESS_DELAY_MS}
       style={styles.row}
       {...accessibilityProps}
