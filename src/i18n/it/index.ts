@@ -6,3 +6,8 @@ export { queue } from './queue';
 export { wizard } from './wizard';
 export { serviceDetail } from './serviceDetail';
 export { summary } from './summary';
+export { serviceList } from './serviceList';
+export { settings } from './settings';
+export { shell } from './shell';
+export { signIn } from './signIn';
+export { today } from './today';

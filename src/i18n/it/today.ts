@@ -1,0 +1,14 @@
+import type { today as en } from '../en/today';
+
+export const today: typeof en = {
+  updated: 'Aggiornato alle {{time}}, {{age}}',
+  notUpdated: 'Non aggiornato',
+  refresh: 'Aggiorna',
+  types: { transfer: 'Trasferimento', funeral: 'Funerale' },
+  empty: 'Nessun trasferimento o funerale nei prossimi 7 giorni.',
+  loading: "Caricamento dell'agenda",
+  failed: "Impossibile caricare l'agenda",
+  unavailableMessage:
+    'Trasferimenti e funerali compariranno al prossimo aggiornamento. Puoi comunque registrare un servizio.',
+  uncoveredDays: 'Gli impegni dal giorno {{date}} compariranno al prossimo aggiornamento.',
+};
