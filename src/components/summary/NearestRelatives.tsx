@@ -8,6 +8,7 @@ import { CheckboxRow } from '../CheckboxRow';
 import { SectionLabel } from '../SectionLabel';
 import { useDraft, useDraftActions } from '../wizard/draftContext';
 import { FieldAnchor } from '../wizard/fields/FieldAnchor';
+import { FieldRow } from '../wizard/fields/FieldRow';
 import { useRelationshipLabel } from './useRelationshipLabel';
 
 /** For a cremation, lets the operator tick whose statement gains the cremation paragraph. */
@@ -27,28 +28,30 @@ export function NearestRelatives(): ReactNode {
   return (
     <>
       <SectionLabel>{t('summary.nearestRelatives.title')}</SectionLabel>
-      <FieldAnchor field="signatures">
-        <Card padded>
-          <AppText variant="caption" color="textMuted">
-            {t('summary.nearestRelatives.explanation')}
-          </AppText>
-          <View>
-            {listSigners(content).map((signer) => {
-              const name = signer.name || t('steps.principal');
-              return (
-                <CheckboxRow
-                  key={signer.id}
-                  label={name}
-                  description={getRelationshipLabel(signer.relationship)}
-                  accessibilityLabel={t('summary.nearestRelatives.checkbox', { name })}
-                  checked={signer.facts.hasCremationParagraph}
-                  onChange={(isChecked) => setNearestRelative(signer, isChecked)}
-                />
-              );
-            })}
-          </View>
-        </Card>
-      </FieldAnchor>
+      <FieldRow>
+        <FieldAnchor field="signatures" size="long">
+          <Card padded>
+            <AppText variant="caption" color="textMuted">
+              {t('summary.nearestRelatives.explanation')}
+            </AppText>
+            <View>
+              {listSigners(content).map((signer) => {
+                const name = signer.name || t('steps.principal');
+                return (
+                  <CheckboxRow
+                    key={signer.id}
+                    label={name}
+                    description={getRelationshipLabel(signer.relationship)}
+                    accessibilityLabel={t('summary.nearestRelatives.checkbox', { name })}
+                    checked={signer.facts.hasCremationParagraph}
+                    onChange={(isChecked) => setNearestRelative(signer, isChecked)}
+                  />
+                );
+              })}
+            </View>
+          </Card>
+        </FieldAnchor>
+      </FieldRow>
     </>
   );
 }
