@@ -1,0 +1,106 @@
+import { uniqBy } from 'es-toolkit/array';
+import { getApiFailure } from '@/api/apiError';
+import type { OfficeApi } from '@/api/officeApi';
+import type { AccessLogRepository } from '@/db/accessLogRepository';
+import type { OfficeCopyRepository } from '@/db/officeCopyRepository';
+import type { Clock } from '@/device/clock';
+import type { ScheduleItem } from '@/shared/contract/schedule';
+import type { OfficeCopy } from '@/shared/contract/services';
+
+/** On a weak signal, a cached copy is shown after this long instead of the request's 15 s. */
+const CACHE_FALLBACK_TIMEOUT_MS = 2000;
+
+export type OfficeCopyResult =
+  | { kind: 'available'; copy: OfficeCopy; isCached: boolean }
+  /** The server gave no verdict. */
+  | { kind: 'offline' }
+  /** The service was deleted or is no longer this user's. */
+  | { kind: 'gone' };
+
+export interface OfficeCopies {
+  /** Asks the server, then the cache. An open from the cache is buffered in the access log. */
+  open(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
+  /** Asks only the server, and caches its answer. */
+  download(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
+  /** Reads only the cache. */
+  find(homeId: string, remoteId: string): Promise<OfficeCopy | null>;
+  /** Caches the scheduled services that are missing or outdated. Rejects with an `ApiError`. */
+  prefetch(homeId: string, schedule: ScheduleItem[]): Promise<void>;
+}
+
+interface OfficeCopiesOptions {
+  api: OfficeApi;
+  repository: OfficeCopyRepository;
+  accessLog: AccessLogRepository;
+  clock: Clock;
+}
+
+export function createOfficeCopies({
+  api,
+  repository,
+  accessLog,
+  clock,
+}: OfficeCopiesOptions): OfficeCopies {
+  /** Resolves to null, and deletes what is cached, when the server refuses the service. */
+  async function requestCopy(
+    homeId: string,
+    remoteId: string,
+    purpose: 'open' | 'cache',
+  ): Promise<OfficeCopy | null> {
+    try {
+      return await api.getOfficeCopy(homeId, remoteId, purpose);
+    } catch (error) {
+      if (getApiFailure(error)?.kind !== 'refused') throw error;
+      await repository.deleteOfficeService(remoteId);
+      return null;
+    }
+  }
+
+  async function download(homeId: string, remoteId: string): Promise<OfficeCopyResult> {
+    try {
+      const copy = await requestCopy(homeId, remoteId, 'open');
+      if (!copy) return { kind: 'gone' };
+      await repository.saveCopy(copy);
+      return { kind: 'available', copy, isCached: false };
+    } catch (error) {
+      if (getApiFailure(error)) return { kind: 'offline' };
+      throw error;
+    }
+  }
+
+  function downloadWithTimeout(homeId: string, remoteId: string): Promise<OfficeCopyResult> {
+    return new Promise((resolve, reject) => {
+      const cancelTimer = clock.startTimer(
+        () => resolve({ kind: 'offline' }),
+        CACHE_FALLBACK_TIMEOUT_MS,
+      );
+      download(homeId, remoteId).finally(cancelTimer).then(resolve, reject);
+    });
+  }
+
+  return {
+    download,
+    find: repository.findCopy,
+
+    async open(homeId, remoteId) {
+      const cachedCopy = await repository.findCopy(homeId, remoteId);
+      if (!cachedCopy) return download(homeId, remoteId);
+
+      const result = await downloadWithTimeout(homeId, remoteId);
+      if (result.kind !== 'offline') return result;
+      await accessLog.recordOpen({ homeId, remoteId, localId: null });
+      await repository.markCopiesUsed([remoteId]);
+      return { kind: 'available', copy: cachedCopy, isCached: true };
+    },
+
+    async prefetch(homeId, schedule) {
+      const items = uniqBy(schedule, (item) => item.serviceRemoteId);
+      await repository.markCopiesUsed(items.map((item) => item.serviceRemoteId));
+      for (const { serviceRemoteId, serviceVersion } of items) {
+        if (!(await repository.isPrefetchNeeded(serviceRemoteId, serviceVersion))) continue;
+        const copy = await requestCopy(homeId, serviceRemoteId, 'cache');
+        if (copy) await repository.savePrefetchedCopy(copy);
+      }
+    },
+  };
+}

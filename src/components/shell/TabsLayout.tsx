@@ -1,0 +1,51 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { NotificationKind } from '@/device/notifier';
+import { useDependencies } from '@/startup/runtimeHooks';
+import { usePalette } from '@/theme';
+import { BottomTabs } from './BottomTabs';
+import { returnToTabs, type TabPath } from './returnToTabs';
+import { SideTabs } from './SideTabs';
+import { tabNames } from './useTabItems';
+
+/** From this width, a readable column fits beside the side bar. */
+const MIN_SIDE_TABS_WIDTH = 1000;
+
+const notificationPaths: Record<NotificationKind, TabPath> = {
+  sent: '/services',
+  needs_corrections: '/queue',
+};
+
+export function TabsLayout(): ReactNode {
+  const { notifier } = useDependencies();
+  const { background } = usePalette();
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const hasSideTabs = useWindowDimensions().width >= MIN_SIDE_TABS_WIDTH;
+  const screenOptions = useMemo(
+    () =>
+      ({
+        headerShown: false,
+        tabBarPosition: hasSideTabs ? 'left' : 'bottom',
+        sceneStyle: { backgroundColor: background, paddingBottom: hasSideTabs ? bottomInset : 0 },
+      }) as const,
+    [background, bottomInset, hasSideTabs],
+  );
+
+  useEffect(
+    () => notifier.subscribeToTaps((kind) => returnToTabs(notificationPaths[kind])),
+    [notifier],
+  );
+
+  return (
+    <Tabs
+      screenOptions={screenOptions}
+      tabBar={(props) => (hasSideTabs ? <SideTabs {...props} /> : <BottomTabs {...props} />)}
+    >
+      {tabNames.map((name) => (
+        <Tabs.Screen key={name} name={name} />
+      ))}
+    </Tabs>
+  );
+}

@@ -1,0 +1,73 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { readableColumn } from '../readableColumn';
+import { ScreenFrame } from '../ScreenFrame';
+import { ScreenTitle } from '../ScreenTitle';
+import { SectionLabel } from '../SectionLabel';
+import { ContinueDraftBar } from '../shell/ContinueDraftBar';
+import { SessionWarnings } from '../shell/SessionWarnings';
+import { useRefreshControl } from '../shell/useRefreshControl';
+import { RefreshBanner } from './RefreshBanner';
+import { SchedulePlaceholder } from './SchedulePlaceholder';
+import { ScheduleRow } from './ScheduleRow';
+import { useSchedule } from './useSchedule';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  const schedule = useSchedule();
+  const { days, now, today, timeZone, firstUncoveredDate } = schedule;
+  const { formatLongDate, formatRelativeDay, formatTime, formatWeekdayDate } =
+    useFormatters(timeZone);
+  const refreshControl = useRefreshControl(schedule.refreshSchedule);
+
+  return (
+    <ScreenFrame>
+      <FlashList
+        data={days}
+        keyExtractor={(day) => day.date}
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ScreenTitle eyebrow={formatWeekdayDate(today)} title={t('shell.tabs.index')} />
+            <RefreshBanner schedule={schedule} />
+            <SessionWarnings />
+          </View>
+        }
+        renderItem={({ item: day }) => (
+          <View style={styles.day}>
+            <SectionLabel>{formatRelativeDay(day.date, now)}</SectionLabel>
+            <Card>
+              {day.items.map((item) => (
+                <ScheduleRow key={item.id} item={item} time={formatTime(item.dateTime)} />
+              ))}
+            </Card>
+          </View>
+        )}
+        ListEmptyComponent={<SchedulePlaceholder schedule={schedule} />}
+        ListFooterComponent={
+          firstUncoveredDate && days.length > 0 ? (
+            <AppText variant="caption" color="textMuted" align="center" style={styles.footer}>
+              {t('today.uncoveredDays', { date: formatLongDate(firstUncoveredDate) })}
+            </AppText>
+          ) : null
+        }
+      />
+      <ContinueDraftBar />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...readableColumn, flexGrow: 1, paddingBottom: spacing.xl },
+  header: { gap: spacing.sm },
+  day: { gap: 10, paddingTop: 10 },
+  footer: { padding: spacing.lg },
+});
