@@ -11,3 +11,6 @@ export { settings } from './settings';
 export { shell } from './shell';
 export { signIn } from './signIn';
 export { today } from './today';
+export { camera } from './camera';
+export { photo } from './photo';
+export { scanner } from './scanner';

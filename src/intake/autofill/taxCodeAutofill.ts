@@ -7,7 +7,7 @@ import { type DecodedTaxCode, decodeTaxCode, normalizeTaxCode } from '@/shared/r
 import { computeAge, formatNumericDate } from '@/shared/time/calendarDate';
 import { createEmptyDraft } from '../draft/createDraft';
 
-const ADULT_AGE_YEARS = 18;
+export const ADULT_AGE_YEARS = 18;
 const emptyFields = createEmptyDraft().fields;
 
 export interface TaxCodeDetails extends Pick<DecodedTaxCode, 'sex' | 'birthDates'> {

@@ -38,7 +38,6 @@ function readValidity(rowsBelow: string[]): PrintedFields {
 export const drivingLicenceFront: Layout = {
   type: 'licence',
   keywords: [/^PATENTE/, /DIGUIDA/, /REPUBBLICAITALIANA/, /MITUCO|CMC[A-Z]{2}$/],
-  isSelfContained: true,
   readFields(lines) {
     const rows = listRows(lines);
     const birthRow = rows.find((row) => /^3[., ]/.test(row)) ?? rows.find(parseShortDate);

@@ -10,8 +10,6 @@ export interface Layout {
   type: ScannedDocumentType;
   /** The labels that tell this side from any other, in the form that `matchesLabel` takes. */
   keywords: RegExp[];
-  /** True when the other side holds nothing to read. */
-  isSelfContained?: boolean;
   /** `lines` is upright and ordered from top to bottom. */
   readFields(lines: RecognizedLine[]): PrintedFields;
 }

@@ -52,7 +52,6 @@ function readFields(lines: RecognizedLine[]): PrintedFields {
 export const passport: Layout = {
   type: 'passport',
   keywords: [/PASSAPORTO/, /PASSE?PORT/, /CODICEPAESE/, ...KEYWORDS],
-  isSelfContained: true,
   readFields,
 };
 

@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScanStep } from '@/scanner/scanFlow';
+import type { PersonRole } from '@/shared/model/serviceContent';
+import { useConfirm } from '../dialog/useConfirm';
+import { ModalFrame } from '../ModalFrame';
+import { DocumentCapture } from './DocumentCapture';
+import { ScanReview } from './ScanReview';
+
+interface ScannerModalProps {
+  person: PersonRole;
+  onClose: () => void;
+}
+
+export function ScannerModal({ person, onClose }: ScannerModalProps): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [step, setStep] = useState<ScanStep>({ name: 'front' });
+  const [hasCorrections, setHasCorrections] = useState(false);
+
+  async function confirmDiscard(): Promise<boolean> {
+    return (
+      !hasCorrections ||
+      confirm({
+        title: t('common.unsavedChanges.title'),
+        message: t('common.unsavedChanges.message'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        isDestructive: true,
+      })
+    );
+  }
+
+  async function requestClose(): Promise<void> {
+    if (await confirmDiscard()) onClose();
+  }
+
+  async function restartScan(): Promise<void> {
+    if (!(await confirmDiscard())) return;
+    setHasCorrections(false);
+    setStep({ name: 'front' });
+  }
+
+  return (
+    <ModalFrame onRequestClose={requestClose}>
+      {step.name === 'review' ? (
+        <ScanReview
+          person={person}
+          scan={step}
+          onCorrect={() => setHasCorrections(true)}
+          onScanAgain={restartScan}
+          onCancel={requestClose}
+          onConfirmed={onClose}
+        />
+      ) : (
+        <DocumentCapture person={person} step={step} onStepChange={setStep} onClose={onClose} />
+      )}
+    </ModalFrame>
+  );
+}
