@@ -1,7 +1,10 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { WizardScreen } from '@/components/wizard/WizardScreen';
 import { wizardStepSchema } from '@/shared/model/steps';
+
+/** The back swipe of iOS removes the screen natively, before "Not saved" can ask for confirmation. */
+const screenOptions = { gestureEnabled: false };
 
 export default function WizardRoute(): ReactNode {
   const { localId, step, field } = useLocalSearchParams<{
@@ -10,11 +13,14 @@ export default function WizardRoute(): ReactNode {
     field?: string;
   }>();
   return (
-    <WizardScreen
-      key={localId}
-      localId={localId}
-      step={wizardStepSchema.safeParse(step).data}
-      field={field}
-    />
+    <>
+      <Stack.Screen options={screenOptions} />
+      <WizardScreen
+        key={localId}
+        localId={localId}
+        step={wizardStepSchema.safeParse(step).data}
+        field={field}
+      />
+    </>
   );
 }

@@ -32,6 +32,7 @@ export function createDraftStore(
   dependencies: DraftDependencies,
 ): DraftStore {
   const { localId, homeId, remoteId, baseContent, status, currentStep } = service;
+  const hasConflict = service.conflictRemoteId !== null;
   const wasSubmitted = baseContent !== null || service.errors.length > 0;
 
   function deriveState(
@@ -54,8 +55,9 @@ export function createDraftStore(
     baseContent,
     status,
     ...deriveState(service.draft, initialRuleSet),
-    officeErrors: service.errors,
-    hasConflict: service.conflictRemoteId !== null,
+    // The only message of a conflict is "Changed at office", which has its own banner.
+    officeErrors: hasConflict ? [] : service.errors,
+    hasConflict,
     saveState: 'saved',
     step: currentStep,
     visitedSteps: wasSubmitted ? wizardSteps : inferVisitedSteps(service.draft, currentStep),

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAlert } from '@/components/dialog/useAlert';
 import { useConfirm } from '@/components/dialog/useConfirm';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
@@ -9,6 +10,7 @@ import { leaveWizard } from './leaveWizard';
 export function DeleteDraftButton({ variant }: { variant: 'icon' | 'row' }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const showAlert = useAlert();
   const { deleteDraft } = useDraftActions();
   const isEditDraft = useDraft((state) => state.baseContent !== null);
   const label = t('wizard.deleteDraft.action');
@@ -22,12 +24,7 @@ export function DeleteDraftButton({ variant }: { variant: 'icon' | 'row' }): Rea
     });
     if (!isConfirmed) return;
     if (await deleteDraft()) return leaveWizard();
-    await confirm({
-      title: t('wizard.deleteDraft.failedTitle'),
-      message: t('wizard.deleteDraft.failedMessage'),
-      confirmLabel: t('common.close'),
-      cancelLabel: null,
-    });
+    await showAlert(t('wizard.deleteDraft.failedTitle'), t('wizard.deleteDraft.failedMessage'));
   }
 
   return variant === 'icon' ? (
