@@ -38,6 +38,10 @@ function getDerivedColumns(
   };
 }
 
+export function formatReference(year: number, serialNumber: number): string {
+  return `${year}-${String(serialNumber).padStart(REFERENCE_DIGIT_COUNT, '0')}`;
+}
+
 /** The counter stays locked until the transaction ends, so references have no gaps. */
 async function allocateReference(
   transaction: Database,
@@ -54,7 +58,7 @@ async function allocateReference(
     )
     .returning('lastNumber')
     .executeTakeFirstOrThrow();
-  return `${year}-${String(lastNumber).padStart(REFERENCE_DIGIT_COUNT, '0')}`;
+  return formatReference(year, lastNumber);
 }
 
 async function recordVersion(
