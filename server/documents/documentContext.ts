@@ -1,7 +1,6 @@
 import { createContext, use } from 'react';
 import type { Language } from '@/shared/model/primitives';
 import type { ServiceContent } from '@/shared/model/serviceContent';
-import type { Signature } from '@/shared/model/signature';
 import type { RuleSet } from '@/shared/rules/ruleSet';
 import { fillTemplate } from '@/shared/rules/template';
 import { optionLabels } from '@/shared/text/optionLabels';
@@ -15,11 +14,6 @@ export interface DocumentData {
   content: ServiceContent;
   ruleSet: RuleSet;
   /** `data:` URIs by media `id`. */
-  imageUris: Map<string, string>;
-  /**
-   * By signature `id`, the facts with which it first reached the office. A later office change
-   * rewrites the facts in `content`, so they no longer tell who signed or what.
-   */
   originalFacts: Map<string, Signature['facts']>;
   printedAt: Date;
 }

@@ -8,7 +8,6 @@ import { findSessionUser } from '../auth/sessions';
 import type { Database } from '../db/database';
 import { getRuleSet } from '../homes/ruleSets';
 import { HttpError } from '../http/httpError';
-import { listHeldSignatures } from '../intake/restoreHeldSignatures';
 import { readServiceMedia } from '../media/mediaStore';
 import { getOfficeCopy } from '../services/officeCopy';
 import type { DocumentData } from './documentContext';
@@ -34,15 +33,6 @@ async function loadImageUris(
     imageUris.set(reference.id, `data:${contentType};base64,${bytes.toString('base64')}`);
   }
   return imageUris;
-}
-
-async function loadOriginalFacts(
-  database: Database,
-  remoteId: string,
-): Promise<DocumentData['originalFacts']> {
-  // The list is newest first, and a Map keeps the last entry of each key.
-  const signatures = await listHeldSignatures(database, remoteId);
-  return new Map(signatures.map(({ id, facts }) => [id, facts]));
 }
 
 /**
@@ -74,7 +64,6 @@ export async function openDocumentLink(
     content: copy.content,
     ruleSet: await getRuleSet(database, homeId),
     imageUris: await loadImageUris(database, copy, kind),
-    originalFacts: await loadOriginalFacts(database, serviceId),
     printedAt: now,
   });
 }

@@ -4,10 +4,7 @@ import type { Signature } from '@/shared/model/signature';
 import type { Database } from '../db/database';
 
 /** Returns the signatures of every version, newest first. */
-export async function listHeldSignatures(
-  database: Database,
-  remoteId: string,
-): Promise<Signature[]> {
+async function listHeldSignatures(database: Database, remoteId: string): Promise<Signature[]> {
   const versions = await database
     .selectFrom('serviceVersions')
     .select(sql<Signature[]>`content -> 'signatures'`.as('signatures'))

@@ -33,7 +33,7 @@ interface StatementProps {
 
 /** The only component that prints a signature's image, always with the text that was signed. */
 export function Statement({ signer, signature, children }: StatementProps): ReactElement {
-  const { ruleSet, imageUris, originalFacts, texts, formatDateTime } = useDocument();
+  const { ruleSet, imageUris, texts, formatDateTime } = useDocument();
   const { statement, language } = signature ?? buildStatement(signer, ruleSet, ruleSet.language);
   return (
     <article className="statement">
@@ -45,7 +45,7 @@ export function Statement({ signer, signature, children }: StatementProps): Reac
       </blockquote>
       {signature ? (
         <SignatureLine
-          caption={originalFacts.get(signature.id)?.signer ?? signer.name}
+          caption={signature.facts.signer}
           imageUri={imageUris.get(signature.id)}
           note={fillTemplate(texts.signedOnDevice, {
             dateAndTime: formatDateTime(signature.signedAt),

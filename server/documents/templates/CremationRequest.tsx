@@ -1,28 +1,21 @@
 import type { ReactElement } from 'react';
-import type { Signature } from '@/shared/model/signature';
-import { hasCurrentSignature, listSigners, type Signer } from '@/shared/rules/signers';
-import { type DocumentData, useDocument } from '../documentContext';
+import { hasSignedCremationParagraph, listSigners, type Signer } from '@/shared/rules/signers';
+import { useDocument } from '../documentContext';
 import { ChoiceField, Field, FieldSection } from '../layout/Fields';
 import { FormLayout } from '../layout/FormLayout';
 import { CremationFields } from '../layout/FuneralFields';
 import { DeceasedSection, PrincipalSection } from '../layout/PersonSections';
 import { Statement } from '../layout/Signatures';
 
-/** A signature that was made before the office chose cremation is no declaration of that wish. */
-function findDeclarationSignature(
-  signer: Signer,
-  originalFacts: DocumentData['originalFacts'],
-): Signature | null {
-  if (!hasCurrentSignature(signer)) return null;
-  return originalFacts.get(signer.signature.id)?.hasCremationParagraph ? signer.signature : null;
-}
-
 function RelativeDeclaration({ signer }: { signer: Signer }): ReactElement {
-  const { content, originalFacts, texts, labels } = useDocument();
+  const { content, texts, labels } = useDocument();
   const relationship = signer.relationship && labels.relationship[signer.relationship];
   const documentNumber = signer.type === 'principal' ? content.principal.idDoc.number : '';
   return (
-    <Statement signer={signer} signature={findDeclarationSignature(signer, originalFacts)}>
+    <Statement
+      signer={signer}
+      signature={hasSignedCremationParagraph(signer) ? signer.signature : null}
+    >
       <Field label={texts.fields.fullName} value={<strong>{signer.name}</strong>} />
       <Field label={texts.fields.relationship} value={relationship} width="quarter" />
       <Field label={texts.fields.idDocument} value={documentNumber} width="quarter" />

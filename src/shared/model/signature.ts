@@ -27,6 +27,8 @@ export const signatureSchema = mediaReferenceSchema.extend({
   language: languageSchema,
   /** The facts that `statement` mentions. The signature is outdated once one of them differs. */
   facts: statementFactsSchema.partial().required({ signer: true, hasCremationParagraph: true }),
+  /** The office's later values of those facts, which outdate no signature. */
+  amendedFacts: statementFactsSchema.partial().optional(),
 });
 
 export type StatementFacts = z.infer<typeof statementFactsSchema>;

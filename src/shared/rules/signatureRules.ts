@@ -1,6 +1,6 @@
 import type { ServiceContent } from '../model/serviceContent';
 import type { Issue, IssueDetail } from './issue';
-import { hasCurrentSignature, listSigners } from './signers';
+import { hasSignedCremationParagraph, listSigners } from './signers';
 
 /** The principal's signature is required whatever the rule set says. */
 export function checkSignatures(content: ServiceContent): Issue[] {
@@ -28,7 +28,7 @@ export function checkNearestRelativesSigned(content: ServiceContent): IssueDetai
   if (content.funeral.disposition !== 'cremation') return null;
   const relatives = listSigners(content).filter((signer) => signer.facts.hasCremationParagraph);
   if (relatives.length === 0) return { code: 'no_nearest_relatives' };
-  const signedCount = relatives.filter(hasCurrentSignature).length;
+  const signedCount = relatives.filter(hasSignedCremationParagraph).length;
   return signedCount < relatives.length
     ? { code: 'relatives_unsigned', signedCount, relativeCount: relatives.length }
     : null;

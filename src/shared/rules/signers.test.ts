@@ -4,7 +4,7 @@ import {
   createUnsignedContent,
   type FieldValues,
 } from '../../../test/support/fixtures/serviceFixtures';
-import { keepSignaturesCurrent, listSigners } from './signers';
+import { hasSignedCremationParagraph, keepSignaturesCurrent, listSigners } from './signers';
 
 const signedContent = createSignedContent();
 
@@ -42,6 +42,15 @@ describe('keepSignaturesCurrent', () => {
     expect(keepSignaturesCurrent(signedContent, officeEdit).signatures[0]?.statement).toContain(
       'Rosa Bellini',
     );
+  });
+
+  it('does not count a signature as a cremation declaration when the office chooses cremation', () => {
+    const content = editSignedContent({
+      'funeral.disposition': 'cremation',
+      'principal.isNearestRelative': true,
+    });
+    const [principal] = listSigners(keepSignaturesCurrent(signedContent, content));
+    expect(hasSignedCremationParagraph(principal)).toBe(false);
   });
 
   it('does not restore a signature that was already outdated', () => {

@@ -1,3 +1,4 @@
+import { pick } from 'es-toolkit/object';
 import type { Relationship } from '../model/options';
 import { formatFullName, type ServiceContent } from '../model/serviceContent';
 import { PRINCIPAL_SIGNER_ID, type Signature, type StatementFacts } from '../model/signature';
@@ -20,8 +21,15 @@ type SignerIdentity = Pick<Signer, 'id' | 'type' | 'name' | 'relationship'> & {
   isNearestRelative: boolean;
 };
 
-function listSignedFacts(signature: Signature): (keyof StatementFacts)[] {
-  return Object.keys(signature.facts) as (keyof StatementFacts)[];
+function listChangedFacts(signature: Signature, facts: StatementFacts): Signer['changedFacts'] {
+  const signedFactNames = Object.keys(signature.facts) as Signer['changedFacts'];
+  return signedFactNames.filter((name) => {
+    const acceptedValues = [signature.facts[name], signature.amendedFacts?.[name]];
+    // A corrected capital or accent names the same person, so it needs no new signature.
+    return !acceptedValues.some(
+      (value) => value !== undefined && foldText(String(value)) === foldText(String(facts[name])),
+    );
+  });
 }
 
 function createSigner(
@@ -37,12 +45,7 @@ function createSigner(
     hasCremationParagraph: isNearestRelative && content.funeral.disposition === 'cremation',
   };
   const signature = content.signatures.find(({ signerId }) => signerId === identity.id) ?? null;
-  // A corrected capital or accent names the same person, so it needs no new signature.
-  const changedFacts = signature
-    ? listSignedFacts(signature).filter(
-        (name) => foldText(String(signature.facts[name])) !== foldText(String(facts[name])),
-      )
-    : [];
+  const changedFacts = signature ? listChangedFacts(signature, facts) : [];
   return { ...identity, facts, signature, changedFacts };
 }
 
@@ -68,9 +71,14 @@ export function hasCurrentSignature(signer: Signer): signer is Signer & { signat
   return signer.signature !== null && signer.changedFacts.length === 0;
 }
 
+/** False also for a current signature that was made before the office chose cremation. */
+export function hasSignedCremationParagraph(signer: Signer): boolean {
+  return hasCurrentSignature(signer) && signer.signature.facts.hasCremationParagraph;
+}
+
 /**
  * Returns `next` with each signature that was current in `previous` still current, for a change
- * that the office made. The signed `statement` is never altered.
+ * that the office made. The signed `statement` and `facts` are never altered.
  */
 export function keepSignaturesCurrent(
   previous: ServiceContent,
@@ -83,10 +91,9 @@ export function keepSignaturesCurrent(
   const signatures = next.signatures.map((signature) => {
     const signer = nextSigners.find(({ id }) => id === signature.signerId);
     if (!signer || !currentIds.includes(signature.id)) return signature;
-    const updatedFacts = Object.fromEntries(
-      signer.changedFacts.map((name) => [name, signer.facts[name]]),
-    );
-    return { ...signature, facts: { ...signature.facts, ...updatedFacts } };
+    if (signer.changedFacts.length === 0) return signature;
+    const amendedFacts = { ...signature.amendedFacts, ...pick(signer.facts, signer.changedFacts) };
+    return { ...signature, amendedFacts };
   });
   return { ...next, signatures };
 }
