@@ -27,5 +27,10 @@ export async function migrateDatabase(database: Database): Promise<void> {
     provider: { getMigrations: async () => mapValues(migrationScripts, createMigration) },
   });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+  // A connection that every address of a host refuses has a code and no message.
+  const { message, code } = error as NodeJS.ErrnoException;
+  throw new Error(`Cannot prepare the database at DATABASE_URL: ${message || code}`, {
+    cause: error,
+  });
 }

@@ -7,6 +7,8 @@ import type { Clock, ServerContext } from '../../../server/serverContext';
 import { createTestClock } from './testClock';
 import { createTestDatabase } from './testDatabase';
 
+const TOKEN_SECRET = randomBytes(32).toString('hex');
+
 export interface TestServer extends ServerContext {
   api: ApiServer;
   url: string;
@@ -19,10 +21,11 @@ interface TestServerOptions {
   environment?: Record<string, string>;
 }
 
+/** Every server of one test process has the same secret, so each accepts the others' tokens. */
 export function createTestEnvironment(databaseUrl: string): Record<string, string> {
   return {
     DATABASE_URL: databaseUrl,
-    TOKEN_SECRET: randomBytes(32).toString('hex'),
+    TOKEN_SECRET,
     PORT: '0',
     LOG_LEVEL: 'error',
   };
