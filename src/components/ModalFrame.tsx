@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -24,6 +24,9 @@ export function ModalFrame({
   const colors = usePalette();
   const isMotionReduced = useReducedMotion();
   const dialogStore = useDialogStore();
+  const modalId = useId();
+
+  useEffect(() => dialogStore.getState().registerModal(modalId), [dialogStore, modalId]);
 
   // A modal receives Back itself, so the dialog's own handler is never called.
   function handleRequestClose(): void {
@@ -43,7 +46,7 @@ export function ModalFrame({
       onRequestClose={handleRequestClose}
     >
       <SafeAreaProvider style={transparent && { backgroundColor: colors.scrim }}>
-        <OverlayHost>{children}</OverlayHost>
+        <OverlayHost modalId={modalId}>{children}</OverlayHost>
       </SafeAreaProvider>
     </Modal>
   );

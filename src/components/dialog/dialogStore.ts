@@ -19,12 +19,12 @@ interface DialogRequest {
 interface DialogState {
   /** The first request is the one on screen. */
   requests: DialogRequest[];
-  /** The mounted hosts. The last one is on top and shows the dialog. */
-  hostIds: string[];
+  /** The open modals. The last one shows the dialog, or the root window when there is none. */
+  modalIds: string[];
   requestConfirmation: (options: ConfirmOptions) => Promise<boolean>;
   answerRequest: (requestId: number, isConfirmed: boolean) => void;
-  /** Returns the function that unregisters the host. */
-  registerHost: (hostId: string) => () => void;
+  /** Returns the function that unregisters the modal. */
+  registerModal: (modalId: string) => () => void;
 }
 
 export type DialogStore = StoreApi<DialogState>;
@@ -34,7 +34,7 @@ export function createDialogStore(): DialogStore {
 
   return createStore<DialogState>((set, get) => ({
     requests: [],
-    hostIds: [],
+    modalIds: [],
 
     async requestConfirmation(options) {
       // A double tap asks the same question twice. Only the first request may act on the answer.
@@ -51,9 +51,9 @@ export function createDialogStore(): DialogStore {
       activeRequest.resolve(isConfirmed);
     },
 
-    registerHost(hostId) {
-      set({ hostIds: [...get().hostIds, hostId] });
-      return () => set({ hostIds: get().hostIds.filter((id) => id !== hostId) });
+    registerModal(modalId) {
+      set({ modalIds: [...get().modalIds, modalId] });
+      return () => set({ modalIds: get().modalIds.filter((id) => id !== modalId) });
     },
   }));
 }

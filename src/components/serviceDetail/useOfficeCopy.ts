@@ -23,7 +23,7 @@ export function useOfficeCopy(
   // The office has just accepted this device's edit, so the copy on screen is its old version.
   const wasQueuedRef = useRef(false);
   useEffect(() => {
-    if (status === 'sent' && wasQueuedRef.current) reload();
+    if (status === 'sent' && wasQueuedRef.current) void reload();
     wasQueuedRef.current = status === 'to_send' || status === 'sending';
   }, [status, reload]);
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
+import { countProcedures, getProcedureLabel, isProcedureRelevant } from '@/intake/form/checklist';
 import type { ProcedureState } from '@/shared/model/options';
 import { optionLabels } from '@/shared/text/optionLabels';
 import { spacing } from '@/theme';
@@ -18,10 +19,7 @@ const stateIcons: Record<ProcedureState, IconName> = {
 export function ProceduresReview({ content, ruleSet, onEdit }: ReviewProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { procedures } = content;
-  const listedProcedures = procedures.filter(({ state, note }) => state !== 'not_needed' || note);
-  const totalCount = procedures.filter(({ state }) => state !== 'not_needed').length;
-  const doneCount = procedures.filter(({ state }) => state === 'done').length;
+  const { doneCount, totalCount } = countProcedures(content.procedures);
   const headline =
     totalCount === 0
       ? t('summary.noProcedures')
@@ -29,14 +27,14 @@ export function ProceduresReview({ content, ruleSet, onEdit }: ReviewProps): Rea
 
   return (
     <ReviewCard step="procedures" headline={headline} onEdit={onEdit}>
-      {listedProcedures.map(({ code, label, state, note }) => {
-        const definition = ruleSet.procedures.find((procedure) => procedure.code === code);
+      {content.procedures.filter(isProcedureRelevant).map((procedure) => {
+        const { code, state, note } = procedure;
         const color = state === 'done' ? 'success' : 'textMuted';
         return (
           <View key={code} accessible style={styles.row}>
             <Icon name={stateIcons[state]} color={color} size={18} />
             <View style={styles.texts}>
-              <AppText variant="caption">{definition?.label[language] ?? label}</AppText>
+              <AppText variant="caption">{getProcedureLabel(procedure, ruleSet, language)}</AppText>
               {note ? (
                 <AppText variant="caption" color="textMuted">
                   {note}

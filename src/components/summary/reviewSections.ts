@@ -1,5 +1,7 @@
+import { compact } from 'es-toolkit/array';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '@/i18n/formatters';
+import { computePersonAge } from '@/intake/form/personAge';
 import {
   fieldKinds,
   type FieldPath,
@@ -8,10 +10,13 @@ import {
   isFieldAnswered,
 } from '@/shared/model/fields';
 import type { Language } from '@/shared/model/primitives';
-import { formatFullName, type ServiceContent } from '@/shared/model/serviceContent';
+import {
+  formatFullName,
+  type PersonRole,
+  type ServiceContent,
+} from '@/shared/model/serviceContent';
 import { getFieldStep } from '@/shared/model/steps';
 import { optionLabels } from '@/shared/text/optionLabels';
-import { computeAge } from '@/shared/time/calendarDate';
 import { toWallTime } from '@/shared/time/zonedTime';
 
 export const formSteps = ['principal', 'deceased', 'death', 'funeral'] as const;
@@ -41,19 +46,25 @@ interface ReviewContext {
 /** Matches the fields of a headline, and how a document was entered, which is not an answer. */
 const OMITTED_FIELD_PATTERN = /\.(firstName|lastName|dateTime|source)$/;
 
-function formatBirthDate(birthDate: string, ageAt: Date | string, context: ReviewContext): string {
-  const { t, formatters, timeZone } = context;
-  const longDate = formatters.formatLongDate(birthDate);
-  const age = computeAge(birthDate, toWallTime(ageAt, timeZone).date);
-  return age < 0 ? longDate : `${longDate}\n${t('common.age', { count: age })}`;
+function formatAge(content: ServiceContent, person: PersonRole, context: ReviewContext): string {
+  const { t, timeZone, now } = context;
+  const currentDate = toWallTime(now, timeZone).date;
+  const age = computePersonAge(
+    { evaluation: { content }, ruleSet: { timeZone }, currentDate },
+    person,
+  );
+  return age === null ? '' : t('common.age', { count: age });
 }
 
 function formatAnswer(content: ServiceContent, path: FieldPath, context: ReviewContext): string {
-  const { language, formatters, now } = context;
+  const { language, formatters } = context;
   const value = String(getFieldValue(content, path));
-  if (path === 'principal.birthDate') return formatBirthDate(value, now, context);
-  if (path === 'deceased.birthDate')
-    return formatBirthDate(value, content.death.dateTime ?? now, context);
+  if (path === 'principal.birthDate' || path === 'deceased.birthDate') {
+    const person = path === 'principal.birthDate' ? 'principal' : 'deceased';
+    return compact([formatters.formatLongDate(value), formatAge(content, person, context)]).join(
+      '\n',
+    );
+  }
 
   const kind = fieldKinds[path];
   if (kind === 'date') return formatters.formatLongDate(value);
