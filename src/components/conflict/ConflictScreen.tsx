@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
@@ -8,8 +8,10 @@ import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StatusBadge } from '@/components/StatusBadge';
 import { TopBar } from '@/components/TopBar';
+import { useAsyncValue } from '@/components/useAsyncValue';
+import { useOnReconnect } from '@/components/useOnReconnect';
 import { type ConflictResult, loadConflict } from '@/intake/merge/loadConflict';
-import { useDependencies, useUserRuntime } from '@/startup/runtimeHooks';
+import { useUserRuntime } from '@/startup/runtimeHooks';
 import { ConflictReview } from './ConflictReview';
 
 type LoadResult = ConflictResult | { kind: 'failed' };
@@ -25,24 +27,17 @@ const unavailableIcons: Record<Exclude<LoadResult['kind'], 'available'>, IconNam
 export function ConflictScreen({ localId }: { localId: string }): ReactNode {
   const { t } = useTranslation();
   const runtime = useUserRuntime();
-  const { crashReporter } = useDependencies();
-  const [result, setResult] = useState<LoadResult | null>(null);
-  const service = result?.kind === 'available' ? result.conflict.service : null;
-
-  const reloadConflict = useCallback(
-    () =>
-      loadConflict(localId, runtime).then(setResult, (error: unknown) => {
-        crashReporter.reportError(error, 'loadConflict');
-        setResult({ kind: 'failed' });
-      }),
-    [localId, runtime, crashReporter],
+  const { status, value, reload } = useAsyncValue(
+    useCallback(() => loadConflict(localId, runtime), [localId, runtime]),
   );
-  useEffect(() => void reloadConflict(), [reloadConflict]);
+  const result: LoadResult = value ?? { kind: 'failed' };
+  const service = result.kind === 'available' ? result.conflict.service : null;
+  useOnReconnect(result.kind === 'offline' ? reload : null);
 
   function renderContent(): ReactNode {
-    if (!result) return <LoadingState label={t('conflict.loading')} />;
+    if (status === 'loading') return <LoadingState label={t('conflict.loading')} />;
     if (result.kind === 'available') return <ConflictReview conflict={result.conflict} />;
-    const retryAction = { label: t('common.retry'), onPress: reloadConflict };
+    const retryAction = { label: t('common.retry'), onPress: reload };
     return (
       <ScreenScrollView>
         <EmptyState

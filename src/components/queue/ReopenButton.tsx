@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
-import { useConfirm } from '@/components/dialog/useConfirm';
+import { useAlert } from '@/components/dialog/useAlert';
 import { useDependencies, useUserRuntime } from '@/startup/runtimeHooks';
 import { openWizard } from './openWizard';
 
@@ -9,24 +9,15 @@ export function ReopenButton({ localId }: { localId: string }): ReactNode {
   const { t } = useTranslation();
   const { services } = useUserRuntime();
   const { crashReporter } = useDependencies();
-  const confirm = useConfirm();
-
-  function explainRefusal(reason: 'tooLate' | 'failed'): void {
-    void confirm({
-      title: t(`queue.reopen.${reason}Title`),
-      message: t(`queue.reopen.${reason}Message`),
-      confirmLabel: t('common.close'),
-      cancelLabel: null,
-    });
-  }
+  const showAlert = useAlert();
 
   async function reopenService(): Promise<void> {
     try {
       if (await services.reopenService(localId)) openWizard(localId);
-      else explainRefusal('tooLate');
+      else void showAlert(t('queue.reopen.tooLateTitle'), t('queue.reopen.tooLateMessage'));
     } catch (error) {
       crashReporter.reportError(error, 'reopenService');
-      explainRefusal('failed');
+      void showAlert(t('queue.reopen.failedTitle'), t('queue.reopen.failedMessage'));
     }
   }
 

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
+import { readableColumn } from '@/components/readableColumn';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SectionLabel } from '@/components/SectionLabel';
-import { useContentPadding } from '@/components/useContentPadding';
 import type { ServiceRecord } from '@/db/serviceRecord';
 import { useUserRuntime } from '@/startup/runtimeHooks';
 import { spacing } from '@/theme';
@@ -27,7 +27,6 @@ function createSection(name: SectionName, services: ServiceRecord[]): QueueEntry
 function QueuedServiceList({ services }: { services: ServiceRecord[] }): ReactNode {
   const { t } = useTranslation();
   const { worker } = useUserRuntime();
-  const contentPadding = useContentPadding();
   const [returned, waiting] = partition(services, ({ status }) => status === 'to_correct');
 
   const retryButton = (
@@ -58,7 +57,7 @@ function QueuedServiceList({ services }: { services: ServiceRecord[] }): ReactNo
       ListHeaderComponent={<ScreenTitle title={t('queue.title')} action={retryButton} />}
       // A returned service moves to the top, where it must come into view.
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={contentPadding}
+      contentContainerStyle={styles.content}
     />
   );
 }
@@ -100,4 +99,7 @@ export function SendQueueScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ entry: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({
+  content: { ...readableColumn, paddingBottom: spacing.xl },
+  entry: { paddingTop: spacing.md },
+});
