@@ -25,6 +25,6 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject('android', ['**/*.test.tsx']),
-    createProject('ios', ['**/test/acceptance/**/*.test.tsx']),
+    createProject('ios', ['**/test/{acceptance,native/entry}/**/*.test.tsx']),
   ],
 };

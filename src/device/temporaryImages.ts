@@ -13,6 +13,6 @@ export interface TemporaryImages {
   readBytes(uri: string): Promise<Uint8Array>;
   /** A missing file is not an error. */
   deleteImage(uri: string): Promise<void>;
-  /** Deletes what a killed process left behind. Call `GalleryPicker.takePendingImage` first. */
+  /** Deletes what a killed process left behind. */
   deleteAllImages(): Promise<void>;
 }

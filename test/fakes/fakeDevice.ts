@@ -15,6 +15,7 @@ import { createFakeSqlDriver } from './fakeSqlDriver';
 import { createFakeTemporaryImages } from './fakeTemporaryImages';
 import { createFakeTextRecognizer } from './fakeTextRecognizer';
 import { nodeCryptography } from './nodeCryptography';
+import { nodeFetch } from './nodeFetch';
 
 export interface FakeDeviceOptions {
   serverUrl?: string;
@@ -25,8 +26,6 @@ export interface FakeDeviceOptions {
   languageCodes?: string[];
 }
 
-// jest-expo replaces the global fetch, so the Jest environment keeps Node's as `nodeFetch`.
-const nodeFetch = (globalThis as { nodeFetch?: Fetch }).nodeFetch ?? fetch;
 const refuseConnection: Fetch = () =>
   Promise.reject(new Error('fetch failed: no serverUrl is set'));
 

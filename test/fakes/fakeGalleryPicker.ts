@@ -2,18 +2,16 @@ import type { FakeImage, FakeTemporaryImages } from './fakeTemporaryImages';
 
 export function createFakeGalleryPicker(temporaryImages: FakeTemporaryImages) {
   const queuedPicks: Partial<FakeImage>[] = [];
-  const pendingUris: string[] = [];
+  const pendingPicks: Partial<FakeImage>[] = [];
+  const copyToCache = (image?: Partial<FakeImage>) =>
+    image ? temporaryImages.addImage(image).uri : null;
+
   return {
-    async pickImage() {
-      const image = queuedPicks.shift();
-      return image ? temporaryImages.addImage(image).uri : null;
-    },
-    takePendingImage: async () => pendingUris.shift() ?? null,
+    pickImage: async () => copyToCache(queuedPicks.shift()),
+    takePendingImage: async () => copyToCache(pendingPicks.shift()),
     /** Sets the next pick. With none queued, the user cancels. */
     queuePick: (image: Partial<FakeImage> = {}) => void queuedPicks.push(image),
     /** Simulates a pick that ended after Android destroyed the activity. */
-    setPendingImage(image: Partial<FakeImage> = {}) {
-      pendingUris.push(temporaryImages.addImage(image).uri);
-    },
+    setPendingImage: (image: Partial<FakeImage> = {}) => void pendingPicks.push(image),
   };
 }

@@ -1,0 +1,49 @@
+import { nativeModules } from './mocks/nativeModules';
+import { OrientationLock } from 'expo-screen-orientation';
+import { AppState, type AppStateStatus, Dimensions, Linking } from 'react-native';
+import { expoScreenOrientation } from '@/device/adapters/expoScreenOrientation';
+import { expoSystemLinks } from '@/device/adapters/expoSystemLinks';
+import { nativeLifecycle } from '@/device/adapters/nativeLifecycle';
+
+describe('nativeLifecycle', () => {
+  it.each([
+    ['active', true],
+    ['unknown', true],
+    [null, true],
+    ['inactive', false],
+    ['background', false],
+  ])('maps the state %s to isForeground=%s', (state, expectedValue) => {
+    AppState.currentState = state as AppStateStatus;
+    expect(nativeLifecycle.isForeground()).toBe(expectedValue);
+  });
+});
+
+describe('expoScreenOrientation', () => {
+  it.each([
+    { width: 390, height: 844, expectedLock: 'PORTRAIT_UP' },
+    { width: 932, height: 430, expectedLock: 'PORTRAIT_UP' },
+    { width: 744, height: 1133, expectedLock: 'DEFAULT' },
+    { width: 1180, height: 820, expectedLock: 'DEFAULT' },
+  ] as const)('applies $expectedLock at $width x $height', ({ expectedLock, ...size }) => {
+    jest.spyOn(Dimensions, 'get').mockReturnValueOnce({ ...size, scale: 2, fontScale: 1 });
+    expoScreenOrientation.applyDefault();
+    expect(nativeModules.ExpoScreenOrientation.lockAsync).toHaveBeenLastCalledWith(
+      OrientationLock[expectedLock],
+    );
+  });
+});
+
+describe('expoSystemLinks', () => {
+  it.each([
+    ['+39 040 123.456', 'tel:+39040123456'],
+    ['*21*040123456#', 'tel:21040123456'],
+  ])('dials %s as %s', async (phoneNumber, expectedUrl) => {
+    expect(await expoSystemLinks.dialPhoneNumber(phoneNumber)).toBe(true);
+    expect(Linking.openURL).toHaveBeenLastCalledWith(expectedUrl);
+  });
+
+  it('resolves to false on a device without a dialler', async () => {
+    jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
+    expect(await expoSystemLinks.dialPhoneNumber('040123456')).toBe(false);
+  });
+});
