@@ -14,7 +14,7 @@ export interface DocumentData {
   content: ServiceContent;
   ruleSet: RuleSet;
   /** `data:` URIs by media `id`. */
-  originalFacts: Map<string, Signature['facts']>;
+  imageUris: Map<string, string>;
   printedAt: Date;
 }
 

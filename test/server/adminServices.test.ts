@@ -1,0 +1,274 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { describe, expect } from 'vitest';
+import type { OfficeCopy } from '@/shared/contract/services';
+import { getRuleSet } from '../../server/homes/ruleSets';
+import {
+  createSignedContent,
+  FIXTURE_NOW,
+  fixtureRuleSet,
+} from '../support/fixtures/serviceFixtures';
+import { adminTest as test } from '../support/server/adminTest';
+import {
+  createAccessLogEntry,
+  createService,
+  postSubmission,
+  prepareSubmission,
+} from '../support/server/serviceRequests';
+
+async function readCsvRows(filePath: string) {
+  return (await readFile(filePath, 'utf8')).trimEnd().split('\r\n').slice(1);
+}
+
+describe('service', () => {
+  test("list finds only the home's services", async ({ home, otherHome, runCommand }) => {
+    await createService(home.operator);
+    await createService(otherHome.operator);
+
+    const { stdout } = await runCommand(['service', 'list', 'bellini', 'rosa']);
+
+    expect(stdout.match(/2027-0001 +1 +08\/01\/2027 04:00 +Rosa Bellini/g)).toHaveLength(1);
+  });
+
+  test('show escapes control characters in a value', async ({ home, runCommand }) => {
+    await createService(home.operator, createSignedContent({ 'death.place': 'A\r\u009B2J\u202E' }));
+
+    expect((await runCommand(['service', 'show', '1/2027'])).stdout).toContain(
+      'A\\u000d\\u009b2J\\u202e',
+    );
+  });
+
+  test('show is logged as an open by the office', async ({ home, runCommand, filePath }) => {
+    const { reference } = await createService(home.operator);
+    await runCommand(['service', 'show', reference]);
+
+    await runCommand(['log', 'export', filePath]);
+
+    expect((await readCsvRows(filePath)).at(-1)).toContain('"2027-0001","","open","","office"');
+  });
+
+  test('show names a reference that the home lacks', async ({ otherHome, runCommand }) => {
+    await createService(otherHome.operator);
+
+    expect((await runCommand(['service', 'show', '2027-1'])).stderr).toContain(
+      'Unknown service: reference=2027-0001',
+    );
+  });
+
+  test('assign gives access to the new assignee only', async ({ home, runCommand }) => {
+    const { reference, remoteId } = await createService(home.operator);
+    const request = { url: `/services/${remoteId}` };
+
+    await runCommand(['service', 'assign', reference, home.otherOperator.user.email]);
+
+    expect((await home.otherOperator.sendRequest(request)).statusCode).toBe(200);
+    expect((await home.operator.sendRequest(request)).statusCode).toBe(404);
+  });
+
+  test('assign names a user of another home', async ({ home, otherHome, runCommand }) => {
+    const { reference } = await createService(home.operator);
+    const { email } = otherHome.operator.user;
+
+    expect((await runCommand(['service', 'assign', reference, email])).stderr).toContain(
+      `email=${email}`,
+    );
+  });
+
+  test('update stores a new version', async ({ home, runCommand }) => {
+    const { reference, remoteId } = await createService(home.operator);
+
+    await runCommand(['service', 'update', reference, 'funeral.dateTime=11/1/2027 15.30']);
+
+    const response = await home.operator.sendRequest({ url: `/services/${remoteId}` });
+    expect(response.json<OfficeCopy>()).toMatchObject({
+      version: 2,
+      content: { funeral: { dateTime: '2027-01-11T14:30:00.000Z' } },
+    });
+  });
+
+  test('update refuses a value that breaks a rule', async ({ home, runCommand }) => {
+    const { reference } = await createService(home.operator);
+
+    const result = await runCommand([
+      'service',
+      'update',
+      reference,
+      'funeral.dateTime=1/1/2027 9',
+    ]);
+
+    expect(result).toMatchObject({
+      exitCode: 2,
+      stderr: expect.stringContaining('funeral.dateTime: Must be after the death'),
+    });
+  });
+
+  test('link prints an address that opens the document', async ({ home, runCommand }) => {
+    const { reference } = await createService(home.operator);
+
+    const { stdout } = await runCommand(['service', 'link', reference, 'mandate']);
+
+    expect(await (await fetch(stdout.trim())).text()).toContain('Rosa Bellini');
+  });
+
+  test('link lists the documents that apply instead', async ({ home, runCommand }) => {
+    const { reference } = await createService(home.operator);
+
+    expect((await runCommand(['service', 'link', reference, 'death_notice'])).stderr).toContain(
+      'It has: mandate, death_declaration, burial_request',
+    );
+  });
+});
+
+describe('rules', () => {
+  const editedRuleSet = { ...fixtureRuleSet, firmName: 'Onoranze Città di Opčine' };
+  const windowsText = JSON.stringify(editedRuleSet, null, 2).replaceAll('\n', '\r\n');
+
+  test('export writes the current rule set', async ({ runCommand, filePath }) => {
+    await runCommand(['rules', 'export', filePath]);
+
+    expect(JSON.parse(await readFile(filePath, 'utf8'))).toEqual(fixtureRuleSet);
+  });
+
+  test('export keeps an existing file', async ({ runCommand, filePath }) => {
+    await writeFile(filePath, 'edited');
+
+    expect((await runCommand(['rules', 'export', filePath])).exitCode).toBe(2);
+    expect(await readFile(filePath, 'utf8')).toBe('edited');
+  });
+
+  test.for<[string, Buffer]>([
+    ['UTF-8', Buffer.from(windowsText)],
+    ['UTF-8 with a byte order mark', Buffer.from(`\uFEFF${windowsText}`)],
+    ['UTF-8 with decomposed accents', Buffer.from(windowsText.normalize('NFD'))],
+    ['UTF-16 LE', Buffer.from(`\uFEFF${windowsText}`, 'utf16le')],
+    ['UTF-16 BE', Buffer.from(`\uFEFF${windowsText}`, 'utf16le').swap16()],
+  ])('publish reads %s', async ([, bytes], { server, home, runCommand, filePath }) => {
+    await writeFile(filePath, bytes);
+
+    await runCommand(['rules', 'publish', filePath]);
+
+    expect(await getRuleSet(server.database, home.id)).toEqual(editedRuleSet);
+  });
+
+  test.for<[string, string | Buffer]>([
+    ['Save it with the encoding UTF-8', Buffer.from(windowsText, 'latin1')],
+    ['at line 4', windowsText.replace('"it",', '"it"')],
+    [
+      'rules[1].field: Unknown field',
+      windowsText.replace('principal.lastName', 'principal.surname'),
+    ],
+  ])(
+    'publish changes nothing and reports "%s"',
+    async ([expectedMessage, fileContent], { server, home, runCommand, filePath }) => {
+      await writeFile(filePath, fileContent);
+
+      const result = await runCommand(['rules', 'publish', filePath]);
+
+      expect(result).toMatchObject({
+        exitCode: 2,
+        stderr: expect.stringContaining(expectedMessage),
+      });
+      expect(await getRuleSet(server.database, home.id)).toEqual(fixtureRuleSet);
+    },
+  );
+});
+
+describe('log export', () => {
+  test("gives a draft's entry the reference of its service", async ({
+    home,
+    runCommand,
+    filePath,
+  }) => {
+    const submission = await prepareSubmission(home.operator);
+    const accessLog = [
+      createAccessLogEntry(home.id, { localId: submission.localId }),
+      createAccessLogEntry(home.id),
+    ];
+    await postSubmission(home.operator, { ...submission, accessLog });
+
+    await runCommand(['log', 'export', filePath, '--service', '2027-1']);
+
+    expect(await readCsvRows(filePath)).toEqual([
+      expect.stringMatching(/"2027-0001".*"open".*"device"/),
+      expect.stringMatching(/"2027-0001".*"create".*"server"/),
+    ]);
+  });
+
+  test("takes whole days in the home's time zone", async ({
+    server,
+    home,
+    runCommand,
+    filePath,
+  }) => {
+    const serverTimes = [
+      '2027-01-07T22:59Z',
+      '2027-01-07T23:00Z',
+      '2027-01-08T22:59Z',
+      '2027-01-08T23:00Z',
+    ];
+    const entries = serverTimes.map((time) => ({
+      homeId: home.id,
+      action: 'open' as const,
+      serverTime: new Date(time),
+    }));
+    await server.database.insertInto('auditLog').values(entries).execute();
+
+    await runCommand(['log', 'export', filePath, '--from', '8/1/2027', '--to', '8 gennaio 2027']);
+
+    expect(await readCsvRows(filePath)).toEqual([
+      expect.stringContaining('08/01/2027 00:00'),
+      expect.stringContaining('08/01/2027 23:59'),
+    ]);
+  });
+
+  test('writes every entry of a log that spans several batches', async ({
+    server,
+    home,
+    runCommand,
+    filePath,
+  }) => {
+    const entries = Array(4500).fill({ homeId: home.id, action: 'open', serverTime: FIXTURE_NOW });
+    await server.database.insertInto('auditLog').values(entries).execute();
+
+    await runCommand(['log', 'export', filePath]);
+
+    expect(await readCsvRows(filePath)).toHaveLength(entries.length);
+  });
+
+  test('keeps a spreadsheet from reading a name as a formula', async ({
+    server,
+    home,
+    runCommand,
+    filePath,
+  }) => {
+    await createService(home.operator);
+    await server.database
+      .updateTable('users')
+      .set({ displayName: '=1+1;@"A"' })
+      .where('id', '=', home.operator.user.id)
+      .execute();
+
+    await runCommand(['log', 'export', filePath]);
+
+    expect(await readCsvRows(filePath)).toEqual([expect.stringContaining(`,"'=1+1;'@""A"""`)]);
+  });
+
+  test('separates columns with semicolons on request', async ({ runCommand, filePath }) => {
+    await runCommand(['log', 'export', filePath, '--semicolons']);
+
+    expect(await readFile(filePath, 'utf8')).toMatch(/^\uFEFF"local_time";"server_time";/);
+  });
+
+  test('refuses a range that ends before it starts', async ({ runCommand, filePath }) => {
+    const { stderr } = await runCommand([
+      'log',
+      'export',
+      filePath,
+      '--from',
+      '2/1/2027',
+      '--to',
+      '1/1/2027',
+    ]);
+
+    expect(stderr).toContain('--from must not be after --to');
+  });
+});
