@@ -13,7 +13,7 @@ function computeCheckDigit(text: string): number {
   return sum(products) % 10;
 }
 
-function appendCheckDigit(text: string): string {
+export function appendCheckDigit(text: string): string {
   return text + computeCheckDigit(text);
 }
 

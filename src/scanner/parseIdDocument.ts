@@ -3,10 +3,10 @@ import { sumBy } from 'es-toolkit/math';
 import { mapValues, pickBy } from 'es-toolkit/object';
 import { areDifferentPeople, isSameSide } from './compareSides';
 import { confidenceLevels, limitConfidence, resolveReadings } from './confidence';
-import { isProvincialCapital } from './fields/provincialCapitals';
 import { resolveBirthDate } from './fields/resolveBirthDate';
 import { resolveDocumentFields } from './fields/resolveDocumentFields';
 import { resolveNames } from './fields/resolveNames';
+import { resolvePlace } from './fields/resolvePlace';
 import { findValidTaxCode, resolveTaxCode } from './fields/resolveTaxCode';
 import { readSide, type Side } from './readSide';
 import type { ScanInput, ScannedDocument, ScannedFields } from './scannedDocument';
@@ -21,12 +21,7 @@ function resolvePersonalFields(sides: Side[], currentDate: string): ScannedField
       ...sides.map(({ printed }) => ({ value: printed.sex })),
     ]),
     birthDate: resolveBirthDate(sides, currentDate),
-    birthPlace: resolveReadings(
-      sides.map(({ printed: { birthPlace } }) => ({
-        value: birthPlace,
-        isChecked: isProvincialCapital(birthPlace),
-      })),
-    ),
+    birthPlace: resolvePlace(sides, 'birthPlace'),
     taxCode: resolveTaxCode(sides, names),
     address: resolveReadings(sides.map(({ printed }) => ({ value: printed.address }))),
   };

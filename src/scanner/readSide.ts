@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { sanitizeText } from '@/shared/text/sanitizeText';
 import { joinWords, listRows } from './geometry/joinLines';
-import { matchesLabel } from './geometry/labels';
+import { toLabelKey } from './geometry/labels';
 import { straightenLines } from './geometry/straightenLines';
 import { drivingLicenceBack, drivingLicenceFront } from './layouts/drivingLicence';
 import { electronicIdCardBack, electronicIdCardFront } from './layouts/electronicIdCard';
@@ -54,15 +54,11 @@ function prepareLines(lines: RecognizedLine[]): RecognizedLine[] {
 }
 
 function detectLayout(texts: string[]): Layout | undefined {
-  const matches = LAYOUTS.map((layout) => ({
-    layout,
-    count: layout.keywords.filter((keyword) => texts.some((text) => matchesLabel(text, keyword)))
-      .length,
-  }));
-  return maxBy(
-    matches.filter(({ count }) => count >= MIN_KEYWORD_COUNT),
-    ({ count }) => count,
-  )?.layout;
+  const labelKeys = texts.map(toLabelKey);
+  const countKeywords = ({ keywords }: Layout): number =>
+    keywords.filter((keyword) => labelKeys.some((labelKey) => keyword.test(labelKey))).length;
+  const candidates = LAYOUTS.filter((layout) => countKeywords(layout) >= MIN_KEYWORD_COUNT);
+  return maxBy(candidates, countKeywords);
 }
 
 export function readSide(recognizedLines: RecognizedLine[], currentDate: string): Side {

@@ -1,25 +1,40 @@
 import { addCalendarDays, createCalendarDate } from '@/shared/time/calendarDate';
 import { type Reading, resolveReadings } from '../confidence';
+import { findValidNumber } from '../mrz/readMrz';
 import type { Side } from '../readSide';
 import type { ScannedField, ScannedFields } from '../scannedDocument';
 import { findDates, removeCentury } from '../text/printedDates';
-import { isProvincialCapital } from './provincialCapitals';
+import { resolvePlace } from './resolvePlace';
 
 /** Machine-readable documents date from 1980, so a year from 80 on can be in either century. */
 const FIRST_AMBIGUOUS_YEAR = 80;
 const MAX_VALIDITY_YEARS = 60;
 const PASSPORT_VALIDITY_YEARS = 10;
 
+/** A foreign number has no known shape or position, so it is looked for in all of the print. */
+function isPrinted(sides: Side[], documentNumber: string): boolean {
+  const pattern = new RegExp(
+    `\\b${Array.from(documentNumber.replaceAll(' ', '')).join('[ .-]?')}\\b`,
+  );
+  return sides.some(({ texts }) => texts.some((text) => pattern.test(text)));
+}
+
 function resolveNumber(sides: Side[]): ScannedField | undefined {
-  const mrzReading = sides.find(({ mrz }) => mrz)?.mrz?.documentNumber ?? { value: undefined };
-  // A foreign number has no known shape or position, so it is looked for in all of the print.
-  const numberPattern = new RegExp(`\\b${mrzReading.value?.match(/\w/g)?.join('[ .-]?')}\\b`);
-  const isPrinted = sides.some(({ texts }) => texts.some((text) => numberPattern.test(text)));
-  const printedReadings = sides.map(({ printed }) => ({ value: printed.documentNumber }));
-  return resolveReadings([
-    ...(mrzReading.value && isPrinted ? [{ value: mrzReading.value }] : printedReadings),
-    mrzReading,
-  ]);
+  const mrz = sides.find((side) => side.mrz)?.mrz;
+  const printedNumber = sides.find(({ printed }) => printed.documentNumber)?.printed.documentNumber;
+  const mrzNumber = mrz?.documentNumber.value;
+  if (mrzNumber) {
+    return resolveReadings([
+      { value: isPrinted(sides, mrzNumber) ? mrzNumber : printedNumber },
+      mrz.documentNumber,
+    ]);
+  }
+  const isChecked = Boolean(
+    printedNumber &&
+    mrz?.numberCheckDigit &&
+    findValidNumber([printedNumber + mrz.numberCheckDigit]),
+  );
+  return resolveReadings([{ value: printedNumber, isChecked }]);
 }
 
 function expandExpiryDate(shortDate: string, currentDate: string): Reading {
@@ -72,12 +87,7 @@ export function resolveDocumentFields(sides: Side[], currentDate: string): Scann
   const expiryDate = resolveExpiryDate(sides, currentDate);
   return {
     documentNumber: resolveNumber(sides),
-    issuer: resolveReadings(
-      sides.map(({ printed: { issuer } }) => ({
-        value: issuer,
-        isChecked: isProvincialCapital(issuer),
-      })),
-    ),
+    issuer: resolvePlace(sides, 'issuer'),
     issueDate: resolveIssueDate(sides, expiryDate?.value, currentDate),
     expiryDate,
   };

@@ -52,17 +52,20 @@ function resolveName(sides: Side[], field: keyof FullName, mrzName = ''): Scanne
   return { value: value ?? printed.value, confidence: confidenceLevels.disputed };
 }
 
-/** Neither the MRZ nor the tax code has accents, so nothing verifies one or shows that one is lost. */
-function limitByAccents(name: ScannedField | undefined): ScannedField | undefined {
-  if (!name) return undefined;
-  const isUnverifiable = deburr(name.value) !== name.value || MISSING_MARK_PATTERN.test(name.value);
-  return isUnverifiable ? limitConfidence(name, confidenceLevels.unverified) : name;
+/** Returns the highest confidence that `name` can have, whichever sources agree on it. */
+function getMaxConfidence(sides: Side[], field: keyof FullName, name: string): number {
+  const taxCode = findValidTaxCode(sides)?.value;
+  if (taxCode && !matchesTaxCode(taxCode, field, name)) return confidenceLevels.disputed;
+  // Only the print has accents, so nothing verifies one or shows that one is lost.
+  const isUnverifiable = deburr(name) !== name || MISSING_MARK_PATTERN.test(name);
+  return isUnverifiable ? confidenceLevels.unverified : confidenceLevels.confirmed;
 }
 
 export function resolveNames(sides: Side[]): ScannedFields {
   const mrzName = chooseMrzName(sides);
-  return {
-    lastName: limitByAccents(resolveName(sides, 'lastName', mrzName?.lastName)),
-    firstName: limitByAccents(resolveName(sides, 'firstName', mrzName?.firstName)),
-  };
+  const [lastName, firstName] = NAME_FIELDS.map((field) => {
+    const name = resolveName(sides, field, mrzName?.[field]);
+    return name && limitConfidence(name, getMaxConfidence(sides, field, name.value));
+  });
+  return { lastName, firstName };
 }

@@ -1,5 +1,7 @@
 import type { RecognizedLine } from '@/device/textRecognizer';
 
+const MAX_ROW_OFFSET_IN_HEIGHTS = 0.6;
+
 export function getWidth({ frame }: RecognizedLine): number {
   return frame.right - frame.left;
 }
@@ -16,11 +18,7 @@ export function getCenterY({ frame }: RecognizedLine): number {
   return (frame.top + frame.bottom) / 2;
 }
 
-/** Returns whether `next` is in the same row as `line`, on its right. */
-export function isRightOf(next: RecognizedLine, line: RecognizedLine): boolean {
-  const tolerance = 0.6 * Math.max(getHeight(line), getHeight(next));
-  return (
-    Math.abs(getCenterY(next) - getCenterY(line)) < tolerance &&
-    next.frame.left > Math.max(line.frame.left, line.frame.right - 2 * tolerance)
-  );
+export function isSameRow(line: RecognizedLine, otherLine: RecognizedLine): boolean {
+  const maxOffset = MAX_ROW_OFFSET_IN_HEIGHTS * Math.max(getHeight(line), getHeight(otherLine));
+  return Math.abs(getCenterY(line) - getCenterY(otherLine)) < maxOffset;
 }

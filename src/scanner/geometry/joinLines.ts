@@ -1,7 +1,8 @@
 import { sortBy } from 'es-toolkit/array';
 import type { RecognizedLine } from '@/device/textRecognizer';
-import { getCenterY, getHeight, isRightOf } from './frames';
+import { getCenterY, getHeight, isSameRow } from './frames';
 
+const MAX_OVERLAP_IN_HEIGHTS = 1.5;
 const MAX_WORD_GAP_IN_HEIGHTS = 1.2;
 
 function concatenateLines(line: RecognizedLine, next: RecognizedLine): RecognizedLine {
@@ -19,12 +20,15 @@ function concatenateLines(line: RecognizedLine, next: RecognizedLine): Recognize
 function joinLines(lines: RecognizedLine[], maxGapInHeights: number): RecognizedLine[] {
   const joinedLines: RecognizedLine[] = [];
   for (const next of sortBy(lines, [({ frame }) => frame.left])) {
-    const line = joinedLines.find(
-      (candidate) =>
-        isRightOf(next, candidate) &&
-        next.frame.left - candidate.frame.right <
-          maxGapInHeights * Math.min(getHeight(candidate), getHeight(next)),
-    );
+    const line = joinedLines.find((candidate) => {
+      const gapInHeights =
+        (next.frame.left - candidate.frame.right) / Math.min(getHeight(candidate), getHeight(next));
+      return (
+        isSameRow(candidate, next) &&
+        gapInHeights > -MAX_OVERLAP_IN_HEIGHTS &&
+        gapInHeights < maxGapInHeights
+      );
+    });
     if (line) joinedLines[joinedLines.indexOf(line)] = concatenateLines(line, next);
     else joinedLines.push(next);
   }

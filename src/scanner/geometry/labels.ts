@@ -2,14 +2,14 @@ import { minBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { convertToLetters } from '../text/lookAlikes';
-import { getCenterY, getHeight, isRightOf } from './frames';
+import { getCenterY, getHeight, isSameRow } from './frames';
 
 const MAX_GAP_IN_HEIGHTS = 1.5;
 const MAX_INDENT_IN_HEIGHTS = 3;
 
-/** `label` is tested against the capital letters of `text` alone: "Nome / Name" is `NOMENAME`. */
-export function matchesLabel(text: string, label: RegExp): boolean {
-  return label.test(convertToLetters(deburr(text).replace(/\b\d+\b/g, '')).replace(/[^A-Z]/g, ''));
+/** Returns the form in which labels are matched: "N0me / Name (2)" gives `NOMENAME`. */
+export function toLabelKey(text: string): string {
+  return convertToLetters(deburr(text).replace(/\b\d+\b/g, '')).replace(/[^A-Z]/g, '');
 }
 
 function findLineBelow(lines: RecognizedLine[], line: RecognizedLine): RecognizedLine | undefined {
@@ -26,13 +26,19 @@ function findLineBelow(lines: RecognizedLine[], line: RecognizedLine): Recognize
 
 /**
  * Returns the text of the lines under the last line that matches `label`, down to the next one
- * that matches `anyLabel`. `lines` is ordered from top to bottom.
+ * that matches any of `allLabels`. `lines` is ordered from top to bottom.
  */
-export function listTextsBelow(lines: RecognizedLine[], label: RegExp, anyLabel: RegExp): string[] {
+export function listTextsBelow(
+  lines: RecognizedLine[],
+  label: RegExp,
+  allLabels: RegExp[],
+): string[] {
   const texts: string[] = [];
-  const labelLine = lines.findLast(({ text }) => matchesLabel(text, label));
+  const labelLine = lines.findLast(({ text }) => label.test(toLabelKey(text)));
+  const isLabel = ({ text }: RecognizedLine): boolean =>
+    allLabels.some((other) => other.test(toLabelKey(text)));
   let line = labelLine && findLineBelow(lines, labelLine);
-  while (line && !matchesLabel(line.text, anyLabel)) {
+  while (line && !isLabel(line)) {
     texts.push(line.text);
     line = findLineBelow(lines, line);
   }
@@ -46,6 +52,9 @@ export function findTextBeside(lines: RecognizedLine[], prefix: RegExp): string 
 
   const remainder = labelLine.text.replace(prefix, '');
   if (/[\p{L}\d]/u.test(remainder)) return remainder;
-  const linesBeside = lines.filter((line) => isRightOf(line, labelLine));
+  const linesBeside = lines.filter(
+    (line) =>
+      isSameRow(line, labelLine) && line.frame.left > labelLine.frame.left + getHeight(labelLine),
+  );
   return minBy(linesBeside, ({ frame }) => frame.left)?.text;
 }

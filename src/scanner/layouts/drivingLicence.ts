@@ -9,7 +9,7 @@ const NUMBER_SHAPE = 'AA9999999A';
 const DUPLICATE_NUMBER_SHAPE = 'A9*******A';
 const HEADING_PATTERN = /PATENTE|DI GUIDA|REPUBBLICA|ITALIANA/i;
 /** A field's number, which can be read as any character. */
-const LABEL_PATTERN = /^(?:.{0,3}?[^\s.,]?[.,:]|\d) ?/;
+const LABEL_PATTERN = /^(?:.{0,3}?[.,:_]|\d|[ILl] ) ?/;
 const ISSUER_PATTERN = /\b(M[I1l]T|MC(?:TC)?) ?-? ?(UC[O0]|[A-Z]{2})\b/;
 
 /** The two rows above the birth row hold the names, whatever became of their labels. */

@@ -8,16 +8,14 @@ import { assignDatesByOrder, type Layout } from './layout';
 const labels = {
   issuer: /COMUNEDI|MUNICIPAL/,
   lastName: /COGNOME|SURNAME/,
-  firstName: /^NOME|^(?!.*(?:GNOME|SURNAME)).{0,6}NAME$/,
+  firstName: /^NOME.?NA|OME.?NAME$|^N[OA]ME$/,
   birth: /LUOGOEDATA|PLACEANDDATE/,
-  sex: /^SESSO|^SEX/,
+  sex: /^SESSO|^SEX(?:HEIGHT|$)/,
   issueDate: /EMISSIONE|ISSUING$/,
   expiryDate: /SCADENZA|EXPIRY/,
   address: /INDIRIZZO|RESIDENZA.?RESID/,
 };
-const ANY_LABEL = new RegExp(
-  [...Object.values(labels), /NASCITA|BIRTH/].map(({ source }) => source).join('|'),
-);
+const allLabels = [...Object.values(labels), /NASCITA|BIRTH/];
 /** `ROMA (RM) 30.12.1964` */
 const BIRTH_LINE_PATTERN = /\(.+\).*\d{4}/;
 
@@ -35,7 +33,7 @@ export const electronicIdCardFront: Layout = {
   readFields(lines) {
     const texts = lines.map(({ text }) => text);
     const findValue = (label: RegExp): string | undefined =>
-      listTextsBelow(lines, label, ANY_LABEL)[0];
+      listTextsBelow(lines, label, allLabels)[0];
     const birthText =
       texts.find((text) => BIRTH_LINE_PATTERN.test(text)) ?? findValue(labels.birth);
     return {
@@ -60,7 +58,7 @@ export const electronicIdCardBack: Layout = {
   type: 'id_card',
   keywords: [/CODICEFISCALE/, /FISCALCODE/, /ESTREMIATTO/, /DIRESIDENZA.?RESID/, /NEFALEVECI/],
   readFields(lines) {
-    const [firstLine = '', secondLine = ''] = listTextsBelow(lines, labels.address, ANY_LABEL);
+    const [firstLine = '', secondLine = ''] = listTextsBelow(lines, labels.address, allLabels);
     const isWrapped = !firstLine.endsWith(')') && secondLine.endsWith(')');
     return { address: parseAddress(isWrapped ? `${firstLine} ${secondLine}` : firstLine) };
   },

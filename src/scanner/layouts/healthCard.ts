@@ -4,7 +4,7 @@ import { findDates, parseDate } from '../text/printedDates';
 import { parseName, parsePlace, parseSex } from '../text/printedNames';
 import type { Layout } from './layout';
 
-const ANY_BACK_LABEL = /NOME$|NUMERO|NASCITA/;
+const backLabels = [/^NOME$/, /NUMERO/, /NASCITA/];
 
 /** The labels move between editions, but the card's only other date is its expiry. */
 function readBirthDate(lines: RecognizedLine[]): string | undefined {
@@ -17,7 +17,7 @@ export const healthCardFront: Layout = {
   keywords: [/^TESSERA/, /SANITARIA/, /DEISERVIZI/, /^PROVINCIA/],
   readFields: (lines) => ({
     lastName: parseName(findTextBeside(lines, /^Cognome/i)),
-    firstName: parseName(findTextBeside(lines, /^Nome/i)),
+    firstName: parseName(findTextBeside(lines, /^Nome\b/i)),
     sex: parseSex(findTextBeside(lines, /^.*Sesso/i)),
     birthDate: readBirthDate(lines),
     birthPlace:
@@ -30,8 +30,8 @@ export const healthCardBack: Layout = {
   type: 'health_card',
   keywords: [/TESSERAEUROPEA/, /ASSICURAZIONEMALATTIA/, /IDENTIFICAZIONE/, /MINSALUTE/],
   readFields: (lines) => ({
-    lastName: parseName(listTextsBelow(lines, /^COGNOME/, ANY_BACK_LABEL)[0]),
-    firstName: parseName(listTextsBelow(lines, /^NOME/, ANY_BACK_LABEL)[0]),
+    lastName: parseName(listTextsBelow(lines, /^COGNOME/, backLabels)[0]),
+    firstName: parseName(listTextsBelow(lines, /^NOME$/, backLabels)[0]),
     birthDate: readBirthDate(lines),
   }),
 };

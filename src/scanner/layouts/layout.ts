@@ -8,7 +8,7 @@ export type PrintedFields = Partial<Record<Exclude<ScannedFieldName, 'taxCode'>,
 /** The print on one side of a document. The MRZ and the tax code are read apart from it. */
 export interface Layout {
   type: ScannedDocumentType;
-  /** The labels that tell this side from any other, in the form that `matchesLabel` takes. */
+  /** The labels that tell this side from any other, as `toLabelKey` writes them. */
   keywords: RegExp[];
   /** `lines` is upright and ordered from top to bottom. */
   readFields(lines: RecognizedLine[]): PrintedFields;

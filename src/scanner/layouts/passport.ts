@@ -8,24 +8,20 @@ import { assignDatesByOrder, type Layout, type PrintedFields } from './layout';
 // Every state repeats its labels in English or French, so these also read foreign documents.
 const labels = {
   lastName: /COGNOME|SURNAME/,
-  firstName: /^NOME|GIVENNAME|FIRSTNAME|PRENOM/,
+  firstName: /^NOME(?:GIV|$)|GIVENNAME|FIRSTNAME|PRENOM/,
   birthDate: /DATADINASCITA|DATEOFBIRTH|DATEDENAISSANCE/,
-  sex: /^SESSO|SEXE?$/,
+  sex: /^SESSO|SEX.?SEX|^SEXE?$/,
   birthPlace: /LUOGODI|PLACEOFBIRTH|LIEUDENAISSANCE/,
   issueDate: /RILASCIO|DATEOFISSUE|DELIVRANCE/,
   issuer: /AUTORIT|AUTHORITY/,
   expiryDate: /SCADENZA|EXPIR/,
 };
-const ANY_LABEL = new RegExp(
-  [...Object.values(labels), /CITTADINANZA|NATIONALIT|FIRMADEL|SIGNATURE/]
-    .map(({ source }) => source)
-    .join('|'),
-);
+const allLabels = [...Object.values(labels), /CITTADINANZA|NATIONALIT|FIRMADEL|SIGNATURE/];
 const KEYWORDS = [/GIVENNAME/, /DATEOFISSUE/, /DATEOFEXPIRY/, /AUTHORITY/];
 
 function readFields(lines: RecognizedLine[]): PrintedFields {
   const texts = lines.map(({ text }) => text);
-  const listValues = (label: RegExp): string[] => listTextsBelow(lines, label, ANY_LABEL);
+  const listValues = (label: RegExp): string[] => listTextsBelow(lines, label, allLabels);
   const isItalian = texts.some((text) => /PASSAPORTO|ITALIANA/i.test(text));
   const issuerLines = listValues(labels.issuer).slice(0, 2).filter(parseName);
   return {

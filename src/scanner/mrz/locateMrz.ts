@@ -25,8 +25,10 @@ const SEX_INDEXES = [7, 20, 6, 8, 9, 10, 18, 19, 21, 22, 23];
 const MAX_THREE_ROW_SEX_INDEX = 10;
 const MIN_DATE_DIGIT_COUNT = 9;
 
+/** A row has no filler when it is full, or when every filler is misread as a letter. */
 export function isMrzRow(text: string): boolean {
-  return /[<«‹].*[<«‹]|«/.test(text) || /^[\w<]{26,}$/.test(text.replace(/ /, ''));
+  if (/[<‹].*[<‹]|«/.test(text)) return true;
+  return /^[\w<]{26,}$/.test(text.replace(' ', '')) && /[\d<]|(\w)\1\1/.test(text);
 }
 
 /** A space can stand for a filler only between two letters. */

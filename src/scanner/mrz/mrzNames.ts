@@ -9,16 +9,12 @@ export interface FullName {
 
 /** The letters that recognition returns for the filler `<`. */
 const FILLER_LETTERS = 'KSCEQUX';
-const ONLY_FILLERS_PATTERN = new RegExp(`^[<${FILLER_LETTERS}]*$`);
+const MIN_PADDING_FILLER_RATIO = 0.8;
 const TRAILING_FILLERS_PATTERN = new RegExp(`(?:<|[KCQ]{3}|E{3})[<${FILLER_LETTERS}]*$`);
-/** What `<<` becomes with a filler misread or a letter added, likeliest first. */
-const DAMAGED_SEPARATORS = [
-  /(?=(<[KSCE]))/g,
-  /(?=(<[KSCE][<KSCE]))/g,
-  /(?=(<[KSCE]<[KSCE]))/g,
-  /(?=([KSCE][<KSCE]))/g,
-  /(?=(<))/g,
-];
+/** What `<<` becomes with a filler misread, added or lost, likeliest first. `?` is a misread one. */
+const DAMAGED_SEPARATORS = ['<?', '<?<', '<??', '<?<?', '?<', '??', '?<?', '?<?<', '<'].map(
+  (separator) => new RegExp(`(?=(${separator.replaceAll('?', '[KSCE]')}))`, 'g'),
+);
 /** ICAO lets a state write these letters with one character or with two. */
 const TRANSLITERATIONS: Record<string, string> = {
   Ä: 'AE?',
@@ -27,6 +23,13 @@ const TRANSLITERATIONS: Record<string, string> = {
   Ø: 'OE?',
   Ü: 'UE?',
 };
+
+function isPadding(text: string): boolean {
+  const fillerCount = Array.from(text).filter((character) =>
+    `<${FILLER_LETTERS}`.includes(character),
+  ).length;
+  return fillerCount >= MIN_PADDING_FILLER_RATIO * text.length;
+}
 
 function splitAtDamagedSeparators(text: string): FullName[] {
   return DAMAGED_SEPARATORS.flatMap((pattern) => [...text.matchAll(pattern)]).map(
@@ -42,7 +45,7 @@ function listInterpretations(nameText: string): FullName[] {
   const [lastName = '', firstName = ''] = beforePadding.split(/<{2,}/);
   const names = [
     { lastName, firstName },
-    ...(ONLY_FILLERS_PATTERN.test(firstName) ? splitAtDamagedSeparators(lastName) : []),
+    ...(isPadding(firstName) ? splitAtDamagedSeparators(lastName) : []),
   ];
 
   // A final `<E` is an initial in a clean row, and a misread filler in a row that has others.

@@ -10,6 +10,8 @@ export interface Mrz {
   /** Undefined when the row that tells is unread. */
   type: IdDocumentType | undefined;
   documentNumber: Reading;
+  /** It can verify the printed number when the number before it is illegible. */
+  numberCheckDigit: string | undefined;
   /** `YYMMDD`. */
   birthDate: string | undefined;
   expiryDate: string | undefined;
@@ -27,7 +29,11 @@ function fitLength(text: string, length: number): string {
 }
 
 /** `mrz` takes rows of exact length only. The fields are the same in each format, so TD1 serves. */
-function parseParts({ numberText, birthText, expiryText }: MrzParts): FieldRecords {
+function parseParts({
+  numberText = '',
+  birthText = '',
+  expiryText = '',
+}: Partial<MrzParts>): FieldRecords {
   const rows = [`I<UTO${numberText}`, `${fitLength(birthText, 7)}<${expiryText}`, ''];
   return parse(
     rows.map((row) => fitLength(row, 30)),
@@ -35,9 +41,10 @@ function parseParts({ numberText, birthText, expiryText }: MrzParts): FieldRecor
   ).fields;
 }
 
-function findValidNumber(parts: MrzParts, numberTexts: string[]): string | undefined {
+/** Each text is a number and its check digit. Returns the number of the first that is valid. */
+export function findValidNumber(numberTexts: string[]): string | undefined {
   const validFields = numberTexts
-    .map((numberText) => parseParts({ ...parts, numberText }))
+    .map((numberText) => parseParts({ numberText }))
     .find(({ documentNumberCheckDigit }) => documentNumberCheckDigit);
   return validFields?.documentNumber ?? undefined;
 }
@@ -54,10 +61,16 @@ function readNumber(parts: MrzParts): Reading {
     const repairs = [shape.length, shape.length + 1].flatMap((length) =>
       fitShape(numberText.slice(0, length), shape).slice(0, 1),
     );
-    const value = findValidNumber(parts, repairs);
+    const value = findValidNumber(repairs);
     if (value) return { value, isChecked: true };
   }
-  return { value: findValidNumber(parts, [numberText.replaceAll('O', '0'), numberText]) };
+  // An O after a digit is more likely a zero, even where the check digit accepts both.
+  const variants = [
+    numberText.replace(/(?<=\d.*)O/g, '0'),
+    numberText,
+    numberText.replaceAll('O', '0'),
+  ];
+  return { value: findValidNumber(variants) };
 }
 
 function getType({ documentCode, rowCount }: MrzParts): IdDocumentType | undefined {
@@ -75,6 +88,7 @@ export function readMrz(rows: string[]): Mrz | undefined {
   return {
     type: getType(parts),
     documentNumber: readNumber(parts),
+    numberCheckDigit: /^.{9,11}?(\d)[A-Z]?(?:<|$)/.exec(parts.numberText)?.[1],
     birthDate: birthDate?.match(/\d{6}/)?.[0],
     expiryDate: expiryDate?.match(/\d{6}/)?.[0],
     // No check digit covers the sex, but a valid date beside it proves its position.

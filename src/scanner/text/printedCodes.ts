@@ -7,9 +7,11 @@ import { countDigits, fitShape } from './lookAlikes';
 export const ID_CARD_NUMBER_SHAPE = 'AA99999AA';
 /** Paper identity cards share it. */
 export const PASSPORT_NUMBER_SHAPE = 'AA9999999';
-const TAX_CODE_SHAPE = 'AAAAAA**A**A***A';
-/** Keeps words such as "CASSIOPEA" from being repaired into a code. */
+/** Omocodia turns digits into letters from the last on. Rarer forms are taken only unrepaired. */
+const TAX_CODE_SHAPE = 'AAAAAA99A99A99*A';
 const MIN_DIGIT_COUNT = 3;
+/** Look-alikes can turn `nato il 14/03/1931` into a valid code, so prose and dates are left out. */
+const PROSE_OR_DATE_PATTERN = /[a-z]{3}|\/.*\//;
 /** A tax code is sometimes printed in four groups. */
 const MAX_WORD_COUNT = 4;
 
@@ -21,7 +23,9 @@ export interface PrintedTaxCode {
 
 /** Lists the codes of `shape` in `texts`. A code in one word comes before one with spaces. */
 export function findCodes(texts: string[], shape: string): string[] {
-  const wordLists = texts.map((text) => deburr(text).split(/[^\w|/$]+/));
+  const wordLists = texts
+    .flatMap((text) => deburr(text).split(/[^\w|/$ ]+/))
+    .map((run) => run.trim().split(' '));
   const phrases = wordLists.flatMap((words) =>
     words.flatMap((_word, index) =>
       range(1, MAX_WORD_COUNT + 1).map((wordCount) => words.slice(index, index + wordCount)),
@@ -29,12 +33,15 @@ export function findCodes(texts: string[], shape: string): string[] {
   );
   return sortBy(phrases, [(words) => words.length])
     .map((words) => words.join(''))
-    .filter((phrase) => countDigits(phrase) >= MIN_DIGIT_COUNT)
+    .filter(
+      (phrase) => countDigits(phrase) >= MIN_DIGIT_COUNT && !PROSE_OR_DATE_PATTERN.test(phrase),
+    )
     .flatMap((phrase) => fitShape(phrase, shape));
 }
 
 export function findTaxCode(texts: string[], currentDate: string): PrintedTaxCode | undefined {
-  const candidates = findCodes(texts, TAX_CODE_SHAPE).map((value) => ({
+  const literalCodes = texts.flatMap((text) => text.match(/\b[A-Z\d]{16}\b/g) ?? []);
+  const candidates = [...literalCodes, ...findCodes(texts, TAX_CODE_SHAPE)].map((value) => ({
     value,
     decoded: decodeTaxCode(value, currentDate),
   }));

@@ -1,0 +1,314 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { createLine, type DocumentData } from '../../dev/sampleCards/documentData';
+import { createIdCardLines } from '../../dev/sampleCards/idCardLines';
+import { createMrzLines, encodePassportMrz } from '../../dev/sampleCards/mrzLines';
+import { createPassportLines } from '../../dev/sampleCards/passportLines';
+import {
+  deceasedCardData,
+  deceasedIdCard,
+  principalIdCard,
+} from '../../dev/sampleCards/sampleCards';
+import {
+  receiptLines,
+  replaceTexts,
+  rotateLines,
+} from '../../test/support/scanner/recognitionErrors';
+import {
+  ambiguousCenturyLines,
+  healthCardLines,
+  licenceLines,
+  paperIdCardLines,
+  parseLines,
+  parseValues,
+  passportData,
+  passportLines,
+} from '../../test/support/scanner/scanFixtures';
+import { confidenceLevels, REVIEW_THRESHOLD } from './confidence';
+
+const { confirmed, checked, unverified, disputed } = confidenceLevels;
+const { frontLines, backLines } = deceasedIdCard;
+const [mrzNumberRow = '', , mrzNameRow = ''] = backLines.slice(-3).map(({ text }) => text);
+
+function parseMisreadCard(front: Record<string, string>, back: Record<string, string> = {}) {
+  return parseLines({
+    frontLines: replaceTexts(frontLines, front),
+    backLines: replaceTexts(backLines, back),
+  }).fields;
+}
+
+function parsePassport(overrides: Partial<DocumentData>) {
+  return parseLines(createPassportLines({ ...passportData, ...overrides })).fields;
+}
+
+describe('confidence', () => {
+  it('confirms what two sources agree on', () => {
+    const { lastName, firstName, sex, birthDate, taxCode, documentNumber, expiryDate } =
+      parseLines(deceasedIdCard).fields;
+    const fields = [lastName, firstName, sex, birthDate, taxCode, documentNumber, expiryDate];
+    expect(fields.map((field) => field?.confidence)).toEqual(fields.map(() => confirmed));
+  });
+
+  it('leaves what only the print says unverified', () => {
+    expect(parseLines({ frontLines }).fields.documentNumber?.confidence).toBe(unverified);
+  });
+
+  it('leaves an MRZ name unverified even when the tax code agrees', () => {
+    expect(parseLines({ backLines }).fields.lastName?.confidence).toBe(unverified);
+  });
+
+  it('disputes a printed name that the MRZ spells differently', () => {
+    expect(parseMisreadCard({ BELLINI: 'BELLIN' }).lastName?.confidence).toBe(disputed);
+  });
+
+  it('prefers the spelling that the tax code supports', () => {
+    expect(parseMisreadCard({ ROSA: 'POSA' }).firstName).toEqual({
+      value: 'ROSA',
+      confidence: disputed,
+    });
+  });
+
+  it('disputes a name that the tax code contradicts, though print and MRZ agree', () => {
+    const fields = parseMisreadCard(
+      { ROSA: 'POSA' },
+      { [mrzNameRow]: mrzNameRow.replace('ROSA', 'POSA') },
+    );
+    expect(fields.firstName?.confidence).toBe(disputed);
+  });
+
+  it('lets the MRZ and the tax code outvote a misread birth date', () => {
+    expect(parseMisreadCard({ 'POLA 14.03.1931': 'POLA 14.08.1931' }).birthDate).toEqual({
+      value: '1931-03-14',
+      confidence: confirmed,
+    });
+  });
+
+  it("takes the MRZ's number, disputed, when the print differs", () => {
+    expect(parseMisreadCard({ CA73095RB: 'CA78095RB' }).documentNumber).toEqual({
+      value: 'CA73095RB',
+      confidence: disputed,
+    });
+  });
+
+  it.each([
+    ['CA73095RB', checked],
+    ['CA78095RB', unverified],
+  ])(
+    'tests the printed number %s against the check digit of an illegible MRZ number',
+    (value, confidence) => {
+      const fields = parseMisreadCard(
+        { CA73095RB: value },
+        { [mrzNumberRow]: mrzNumberRow.replace('730', '?&0') },
+      );
+      expect(fields.documentNumber).toEqual({ value, confidence });
+    },
+  );
+
+  it.each([
+    ['printed', [createLine('No. 058213467', 900, 60)], confirmed],
+    ['not printed', [], unverified],
+  ])(
+    'rates a foreign number that is %s outside the MRZ',
+    (_description, printedLines, confidence) => {
+      const mrzLines = createMrzLines(
+        encodePassportMrz({ ...passportData, documentNumber: '058213467' }, 'ROU'),
+      );
+      expect(
+        parseLines({ frontLines: [...printedLines, ...mrzLines] }).fields.documentNumber,
+      ).toEqual({ value: '058213467', confidence });
+    },
+  );
+
+  it.each([
+    ['2023-10-09', checked],
+    ['2023-10-03', unverified],
+  ])("tests the issue date %s against a passport's ten years", (issueDate, confidence) => {
+    expect(parsePassport({ issueDate }).issueDate).toEqual({ value: issueDate, confidence });
+  });
+
+  it.each([
+    ['UDINE', checked],
+    ['UDIME', unverified],
+  ])('tests the birth place %s against the provincial capitals', (birthPlace, confidence) => {
+    expect(parsePassport({ birthPlace, birthProvince: 'UD' }).birthPlace).toEqual({
+      value: birthPlace,
+      confidence,
+    });
+  });
+
+  it('checks an issuer against the town of residence', () => {
+    const card = createIdCardLines({
+      ...deceasedCardData,
+      issuer: 'MUGGIA',
+      address: 'VIA ROMA, N. 2 MUGGIA (TS)',
+    });
+    expect(parseLines(card).fields.issuer?.confidence).toBe(checked);
+  });
+});
+
+describe('names', () => {
+  it.each(["D'ANGELO", "FO'", 'DE LUCA-NERI'])('confirms %s with its punctuation', (lastName) => {
+    expect(parsePassport({ lastName }).lastName).toEqual({
+      value: lastName,
+      confidence: confirmed,
+    });
+  });
+
+  it('accepts a filler for an apostrophe', () => {
+    const lines = createPassportLines({ ...passportData, lastName: 'D ANGELO' }).frontLines;
+    expect(
+      parseLines({ frontLines: replaceTexts(lines, { 'D ANGELO': 'D’ANGELO' }) }).fields.lastName,
+    ).toEqual({ value: "D'ANGELO", confidence: confirmed });
+  });
+
+  it.each(['NICOLÒ', 'NICOLÓ', 'NICOLO'])(
+    'keeps %s as printed, with its accent unverified',
+    (firstName) => {
+      expect(parsePassport({ firstName }).firstName).toEqual({
+        value: firstName,
+        confidence: unverified,
+      });
+    },
+  );
+
+  it('joins given names that were recognised apart', () => {
+    expect(
+      parseValues({ frontLines: [...frontLines, createLine('MARIA', 525, 374)] }).firstName,
+    ).toBe('ROSA MARIA');
+  });
+});
+
+describe('tax code', () => {
+  it.each(['BLLRS031C54G778E', '8LLRSO3IC546778E', 'BLLRSO031C54G778E', 'BLL RSO 31C54 G778E'])(
+    'reads %s',
+    (text) => {
+      expect(parseMisreadCard({}, { BLLRSO31C54G778E: text }).taxCode).toEqual({
+        value: 'BLLRSO31C54G778E',
+        confidence: confirmed,
+      });
+    },
+  );
+
+  it('disputes a code that fails its check character', () => {
+    expect(parseMisreadCard({}, { BLLRSO31C54G778E: 'BLLRSO31C54G773E' }).taxCode?.confidence).toBe(
+      disputed,
+    );
+  });
+});
+
+describe('birth century', () => {
+  it('takes a printed four-digit year', () => {
+    expect(parsePassport({ birthDate: '1925-03-14' }).birthDate).toEqual({
+      value: '1925-03-14',
+      confidence: confirmed,
+    });
+  });
+
+  it('offers both centuries without one', () => {
+    expect(parseLines({ frontLines: ambiguousCenturyLines }).fields.birthDate).toEqual({
+      value: '1925-03-14',
+      alternativeValue: '2025-03-14',
+      confidence: disputed,
+    });
+  });
+});
+
+describe('bad input', () => {
+  const documents = {
+    deceasedIdCard,
+    passportLines,
+    licenceLines,
+    paperIdCardLines,
+    healthCardLines,
+  };
+
+  it.each([
+    ['no text', []],
+    ['a blurred photo', [createLine('~ ii, Wm', 80, 200), createLine('CARTA', 300, 120)]],
+    ['a receipt with a tax code', receiptLines],
+  ])('reads nothing from %s', (_description, lines) => {
+    expect(parseLines({ frontLines: lines })).toEqual({ type: null, fields: {} });
+  });
+
+  it('takes nothing from a receipt in place of the back', () => {
+    expect(parseLines({ frontLines, backLines: receiptLines })).toEqual(parseLines({ frontLines }));
+  });
+
+  it.each(Object.entries(documents))('reads the swapped sides of %s', (_name, lines) => {
+    expect(parseLines({ frontLines: lines.backLines, backLines: lines.frontLines })).toEqual(
+      parseLines(lines),
+    );
+  });
+
+  it.each([7, -12, 90, 180, 266])('reads every document rotated by %i degrees', (degrees) => {
+    for (const lines of Object.values(documents)) {
+      expect(parseLines({ frontLines: rotateLines(lines.frontLines, degrees) })).toEqual(
+        parseLines({ frontLines: lines.frontLines }),
+      );
+    }
+  });
+
+  it('does not let a side confirm itself', () => {
+    expect(parseLines({ frontLines, backLines: frontLines })).toEqual(parseLines({ frontLines }));
+  });
+
+  describe('with the sides of two people', () => {
+    const mixedLines = { frontLines, backLines: principalIdCard.backLines };
+
+    it('takes no value from the second', () => {
+      expect(parseValues(mixedLines)).toEqual(parseValues({ frontLines }));
+    });
+
+    it('asks for a review of every field', () => {
+      const confidences = Object.values(parseLines(mixedLines).fields).map(
+        ({ confidence }) => confidence,
+      );
+      expect(Math.max(...confidences)).toBeLessThan(REVIEW_THRESHOLD);
+    });
+  });
+
+  // A hang fails by the test's timeout.
+  it('returns well-formed fields for any text in any frame', () => {
+    const sides = Object.values(documents).flatMap((lines) => [lines.frontLines, lines.backLines]);
+    const token = fc.constantFrom(..."<«KCEO01M9(/.-*[\\' ", '<<', 'ITA', 'ß', 'NOME', '4a.');
+    const text = fc.oneof(
+      fc.string({ unit: 'binary' }),
+      fc.string({ unit: token, maxLength: 60, size: 'max' }),
+      fc.string({ unit: token, maxLength: 3 }).map((unit) => unit.repeat(5000)),
+    );
+    const coordinate = fc.oneof(fc.nat(1280), fc.double());
+    const frame = fc.record({
+      left: coordinate,
+      top: coordinate,
+      right: coordinate,
+      bottom: coordinate,
+    });
+    const insertions = fc.dictionary(
+      fc.nat(30).map(String),
+      fc.record({ index: fc.nat(44), text }),
+    );
+    const side = fc
+      .tuple(
+        fc.constantFrom(...sides),
+        insertions,
+        fc.array(fc.record({ text, frame }), { maxLength: 3 }),
+      )
+      .map(([lines, insertionsByLine, extraLines]) => [
+        ...lines.map((line, lineIndex) => {
+          const { index = 0, text: inserted = '' } = insertionsByLine[lineIndex] ?? {};
+          return { ...line, text: line.text.slice(0, index) + inserted + line.text.slice(index) };
+        }),
+        ...extraLines,
+      ]);
+
+    fc.assert(
+      fc.property(fc.record({ frontLines: side, backLines: side }), (lines) => {
+        for (const [name, { value, confidence }] of Object.entries(parseLines(lines).fields)) {
+          expect(value).toMatch(name.endsWith('Date') ? /^\d{4}-\d\d-\d\d$/ : /\S/);
+          expect(Object.values(confidenceLevels)).toContain(confidence);
+        }
+      }),
+      { seed: 5, numRuns: 150 },
+    );
+  });
+});

@@ -1,0 +1,76 @@
+import { describe, expect, it } from 'vitest';
+import type { RecognizedLine } from '@/device/textRecognizer';
+import { createLine } from '../../dev/sampleCards/documentData';
+import { deceasedIdCard, principalIdCard } from '../../dev/sampleCards/sampleCards';
+import { receiptLines } from '../../test/support/scanner/recognitionErrors';
+import { licenceLines, passportLines, SCAN_DATE } from '../../test/support/scanner/scanFixtures';
+import { advanceScan, finishScan } from './scanFlow';
+
+const { frontLines, backLines } = deceasedIdCard;
+
+function scanFirstSide(lines: RecognizedLine[]) {
+  return advanceScan({ name: 'front' }, lines, SCAN_DATE);
+}
+
+function scanSecondSide(lines: RecognizedLine[], firstLines = frontLines) {
+  return advanceScan({ name: 'back', frontLines: firstLines }, lines, SCAN_DATE);
+}
+
+describe('the first photo', () => {
+  it('leads to the other side of a card', async () => {
+    expect(await scanFirstSide(frontLines)).toEqual({ name: 'back', frontLines });
+  });
+
+  it.each([
+    ['passport', passportLines],
+    ['licence', licenceLines],
+  ])('leads to the review of a %s', async (type, lines) => {
+    expect(await scanFirstSide(lines.frontLines)).toMatchObject({
+      name: 'review',
+      type,
+      hasBothSides: false,
+    });
+  });
+
+  it.each([
+    ['illegible', []],
+    ['unknown_document', receiptLines],
+  ])('is refused as %s', async (problem, lines) => {
+    expect(await scanFirstSide(lines)).toEqual({ name: 'front', problem });
+  });
+});
+
+describe('the second photo', () => {
+  it.each([
+    ['illegible', []],
+    ['unknown_document', receiptLines],
+    ['same_side', frontLines],
+    ['different_people', principalIdCard.backLines],
+  ])('is refused as %s, and the first is kept', async (problem, lines) => {
+    expect(await scanSecondSide(lines)).toEqual({ name: 'back', frontLines, problem });
+  });
+
+  it('confirms a birth place that the tax code names', async () => {
+    expect(await scanSecondSide(backLines)).toMatchObject({
+      fields: { birthPlace: { value: 'POLA', confidence: 0.99 } },
+    });
+  });
+
+  it('can be the front of a foreign card whose labels are unknown', async () => {
+    const foreignLines = ['APELLIDOS', 'BELLINI', 'NOMBRE', 'ROSA'].map((text, index) =>
+      createLine(text, 400, 100 + index * 40),
+    );
+    expect(await scanSecondSide(foreignLines, backLines.slice(-3))).toMatchObject({
+      fields: { lastName: { value: 'BELLINI', confidence: 0.99 } },
+    });
+  });
+});
+
+it('starts again when a skipped scan has no field', async () => {
+  const step = await finishScan({
+    frontLines: licenceLines.backLines,
+    backLines: [],
+    currentDate: SCAN_DATE,
+  });
+  expect(step).toEqual({ name: 'front', problem: 'illegible' });
+});
