@@ -11,6 +11,7 @@ export async function startServerProcess(
   const child = spawn(process.execPath, ['--import', 'tsx', entryPath], {
     env: { ...environment, NODE_ENV: 'production', LOG_LEVEL: 'info' },
   });
+  process.once('exit', () => child.kill());
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   child.stderr.on('data', (chunk) => (output += chunk));
