@@ -30,8 +30,8 @@ const importZones = [
   {
     target: './server',
     from: './src',
-    except: ['./shared'],
-    message: 'The server imports only src/shared.',
+    except: ['./shared', './lib'],
+    message: 'The server imports only the pure code of src/shared and src/lib.',
   },
   {
     target: layers.flat().filter((directory) => directory !== './src/device'),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { parseField } from '@/intake/draft/parseField';
+import { parseField } from '@/lib/parseField';
 import { fieldKinds, type FieldPath } from '@/shared/model/fields';
 import type { DateTimeInput, DraftFields } from '@/shared/model/serviceDraft';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';

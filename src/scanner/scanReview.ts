@@ -1,5 +1,5 @@
 import { ADULT_AGE_YEARS } from '@/intake/autofill/taxCodeAutofill';
-import { parseField } from '@/intake/draft/parseField';
+import { parseField } from '@/lib/parseField';
 import { capitalizeName, capitalizePlace } from '@/lib/capitalization';
 import type { FieldPathOfKind } from '@/shared/model/fields';
 import type { PersonRole } from '@/shared/model/serviceContent';

@@ -14,7 +14,7 @@ import { resolveProcedures } from '@/shared/rules/procedures';
 import type { RuleSet } from '@/shared/rules/ruleSet';
 import { sanitizeMultilineText, sanitizeText } from '@/shared/text/sanitizeText';
 import { toDateTimeInput } from './createDraft';
-import { normalizePhone, parseField } from './parseField';
+import { normalizePhone, parseField } from '@/lib/parseField';
 
 const emptyContent = createEmptyContent();
 const dateTimePaths = listFieldsOfKind('dateTime');

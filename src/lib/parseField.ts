@@ -1,5 +1,5 @@
-import { parseDateInput } from '@/lib/parseDateInput';
-import { parseTimeInput } from '@/lib/parseTimeInput';
+import { parseDateInput } from './parseDateInput';
+import { parseTimeInput } from './parseTimeInput';
 import { fieldKinds, type FieldPath } from '@/shared/model/fields';
 import { MAX_TEXT_LENGTH } from '@/shared/model/limits';
 import type { DateTimeInput, DraftFields } from '@/shared/model/serviceDraft';
