@@ -10,7 +10,6 @@ import { lockOfficeCopy } from '../services/officeCopy';
 import { appendVersion, insertService } from '../services/serviceVersions';
 import type { ReceivedSubmission } from './receivedSubmission';
 import { restoreHeldSignatures } from './restoreHeldSignatures';
-import { attachMedia } from './submissionMedia';
 import { validateSubmission } from './validateSubmission';
 
 type SubmissionOutcome =
@@ -83,7 +82,6 @@ async function validateAndStore(
   const { remoteId, reference, version, updatedAt } = existing
     ? await appendVersion(transaction, existing, revision)
     : await insertService(transaction, { homeId, localId, timeZone: ruleSet.timeZone }, revision);
-  await attachMedia(transaction, remoteId, content);
   return {
     kind: 'accepted',
     receipt: { submissionId, remoteId, reference, version, receivedAt: updatedAt },

@@ -5,9 +5,9 @@ import type { RuleSet } from '@/shared/rules/ruleSet';
 import { validateService } from '@/shared/rules/validateService';
 import type { Database } from '../db/database';
 import { findDuplicateReference } from '../services/deceasedIdentity';
+import { listMissingMediaFields } from './listMissingMediaFields';
 import { createOfficeError } from './officeErrors';
 import type { ReceivedSubmission } from './receivedSubmission';
-import { listMissingMediaFields } from './submissionMedia';
 
 /** Reruns the rule set, whatever `ruleOutcomes` reports, and adds the server's own checks. */
 export async function validateSubmission(

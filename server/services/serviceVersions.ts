@@ -1,13 +1,14 @@
-import { sql } from 'kysely';
+import { randomUUID } from 'node:crypto';
+import { type QueryCreator, sql } from 'kysely';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { listChangedFields } from '@/shared/model/changedFields';
 import { createEmptyContent } from '@/shared/model/emptyContent';
 import { formatFullName, type ServiceContent } from '@/shared/model/serviceContent';
 import { buildSearchText } from '@/shared/text/searchText';
 import { toWallTime } from '@/shared/time/zonedTime';
-import { appendAuditEntry } from '../audit/auditLog';
 import type { Database } from '../db/database';
-import type { ServiceTable } from '../db/tables';
+import type { ServiceTable, Tables } from '../db/tables';
+import { listRemoteKeys } from '../media/mediaStore';
 import { getDeceasedKey } from './deceasedIdentity';
 
 const REFERENCE_DIGIT_COUNT = 4;
@@ -61,32 +62,46 @@ async function allocateReference(
   return formatReference(year, lastNumber);
 }
 
+/**
+ * Runs `statement` together with what every version writes: its content, its claim on the uploads
+ * and its audit entry. One round trip keeps the locks on the counter and the service short.
+ */
 async function recordVersion(
-  transaction: Database,
+  statement: QueryCreator<Tables>,
   service: Omit<OfficeCopy, 'content' | 'updatedAt'>,
   previousContent: ServiceContent,
   { content, serverTime, author }: Revision,
 ): Promise<OfficeCopy> {
-  await transaction
-    .insertInto('serviceVersions')
+  const { remoteId: serviceId, homeId, version } = service;
+  await statement
+    .with('newVersion', (query) =>
+      query.insertInto('serviceVersions').values({
+        serviceId,
+        version,
+        content,
+        authorId: author?.userId,
+        submissionId: author?.submissionId,
+        createdAt: serverTime,
+      }),
+    )
+    .with('attachedMedia', (query) =>
+      query
+        .updateTable('media')
+        .set({ serviceId })
+        .where('remoteKey', 'in', listRemoteKeys(content))
+        .where('serviceId', 'is', null),
+    )
+    .insertInto('auditLog')
     .values({
-      serviceId: service.remoteId,
-      version: service.version,
-      content,
-      authorId: author?.userId,
-      submissionId: author?.submissionId,
-      createdAt: serverTime,
+      homeId,
+      serviceId,
+      userId: author?.userId,
+      action: version === 1 ? 'create' : 'change',
+      changedFields: listChangedFields(previousContent, content),
+      deviceTime: author?.deviceTime,
+      serverTime,
     })
     .execute();
-  await appendAuditEntry(transaction, {
-    homeId: service.homeId,
-    serviceId: service.remoteId,
-    userId: author?.userId,
-    action: service.version === 1 ? 'create' : 'change',
-    changedFields: listChangedFields(previousContent, content),
-    deviceTime: author?.deviceTime,
-    serverTime,
-  });
   return { ...service, content, updatedAt: serverTime.toISOString() };
 }
 
@@ -96,31 +111,36 @@ export async function insertService(
   { homeId, localId, timeZone }: { homeId: string; localId: string; timeZone: string },
   revision: Required<Revision>,
 ): Promise<OfficeCopy> {
+  const remoteId = randomUUID();
   const year = Number(toWallTime(revision.serverTime, timeZone).date.slice(0, 4));
   const reference = await allocateReference(transaction, homeId, year);
-  const service = await transaction
-    .insertInto('services')
-    .values({ homeId, localId, reference, version: 1, ...getDerivedColumns(revision, reference) })
-    .returning(['id as remoteId', 'homeId', 'reference', 'version'])
-    .executeTakeFirstOrThrow();
-  await transaction
-    .insertInto('assignments')
-    .values({ serviceId: service.remoteId, userId: revision.author.userId })
-    .execute();
-  return recordVersion(transaction, service, createEmptyContent(), revision);
+  const columns = { homeId, reference, version: 1 };
+  const statement = transaction
+    .with('newService', (query) =>
+      query
+        .insertInto('services')
+        .values({ id: remoteId, localId, ...columns, ...getDerivedColumns(revision, reference) }),
+    )
+    .with('newAssignment', (query) =>
+      query
+        .insertInto('assignments')
+        .values({ serviceId: remoteId, userId: revision.author.userId }),
+    );
+  return recordVersion(statement, { remoteId, ...columns }, createEmptyContent(), revision);
 }
 
 /** Stores the version after `current`, which `transaction` has locked. */
-export async function appendVersion(
+export function appendVersion(
   transaction: Database,
   current: OfficeCopy,
   revision: Revision,
 ): Promise<OfficeCopy> {
   const version = current.version + 1;
-  await transaction
-    .updateTable('services')
-    .set({ version, ...getDerivedColumns(revision, current.reference) })
-    .where('id', '=', current.remoteId)
-    .execute();
-  return recordVersion(transaction, { ...current, version }, current.content, revision);
+  const statement = transaction.with('updatedService', (query) =>
+    query
+      .updateTable('services')
+      .set({ version, ...getDerivedColumns(revision, current.reference) })
+      .where('id', '=', current.remoteId),
+  );
+  return recordVersion(statement, { ...current, version }, current.content, revision);
 }

@@ -1,11 +1,7 @@
-import { listMediaReferences, type ServiceContent } from '@/shared/model/serviceContent';
 import type { MediaKind, MediaReference } from '@/shared/model/media';
 import type { Database } from '../db/database';
+import { listRemoteKeys } from '../media/mediaStore';
 import type { ReceivedSubmission } from './receivedSubmission';
-
-function listRemoteKeys(content: ServiceContent): string[] {
-  return listMediaReferences(content).flatMap(({ reference }) => reference.remoteKey ?? []);
-}
 
 /**
  * Returns the field of each image that the submission cannot use. It can use what the service
@@ -44,18 +40,4 @@ export async function listMissingMediaFields(
       .filter((signature) => isMissing('signature', signature))
       .map(({ signerId }) => `signatures.${signerId}`),
   ];
-}
-
-/** Gives the uploads of `content` to the service, so that they never expire. */
-export async function attachMedia(
-  transaction: Database,
-  serviceId: string,
-  content: ServiceContent,
-): Promise<void> {
-  await transaction
-    .updateTable('media')
-    .set({ serviceId })
-    .where('remoteKey', 'in', listRemoteKeys(content))
-    .where('serviceId', 'is', null)
-    .execute();
 }
