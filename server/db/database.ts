@@ -4,6 +4,8 @@ import { Pool } from 'pg';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Detects a database host that vanished without closing its connections. */
+const KEEP_ALIVE_DELAY_MS = 10_000;
 /** Releases the locks of an instance that lost its network in mid-transaction. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -17,6 +19,7 @@ export function createDatabase(databaseUrl: string): Database {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // A lost connection emits 'error', on the pool while idle and on the client while in use, and an
   // unhandled one ends the process. The pool replaces it, and a query that was using it rejects.
