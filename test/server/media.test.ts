@@ -37,6 +37,12 @@ describe('PUT /media', () => {
     });
   });
 
+  test('allows time for the largest photo at 200 kbit/s', ({ server }) => {
+    const uploadDurationMs = (MAX_PHOTO_BYTES * 8) / 200;
+
+    expect(server.api.server.requestTimeout).toBeGreaterThan(uploadDurationMs);
+  });
+
   test('returns the same remoteKey for a repeated upload', async ({ home }) => {
     const upload = { localId: randomUUID(), mediaId: randomUUID() };
     const first = readSuccessBody(await putMedia(home.operator, 'signature', upload));
