@@ -7,7 +7,6 @@ export function BrowserDateTimePicker({
   mode,
   title,
   initialValue,
-  maximumDate,
   onPick,
   onCancel,
 }: DateTimePickerProps): ReactElement {
@@ -24,7 +23,6 @@ export function BrowserDateTimePicker({
         type={mode}
         aria-label={title}
         value={value}
-        max={maximumDate}
         onChange={(event) => setValue(event.target.value)}
         style={{
           margin: spacing.xl,

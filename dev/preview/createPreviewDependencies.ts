@@ -9,11 +9,11 @@ import { parseServerUrl } from '@/device/adapters/serverUrl';
 import { systemClock } from '@/device/adapters/systemClock';
 import type { AppDependencies } from '@/device/appDependencies';
 import { version } from '../../package.json';
+import { createBannerNotifier } from './bannerNotifier';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
 import { blobImages, localSecureStore } from './browserStorage';
 import { popupBrowser } from './popupBrowser';
 import { createSampleCamera } from './sampleCamera';
-import { createBannerNotifier } from './bannerNotifier';
 import { createUnencryptedSqlDriver } from './unencryptedSqlDriver';
 
 /** Uses the phone's adapter wherever its library runs in a browser, and a stand-in elsewhere. */
@@ -40,6 +40,7 @@ export function createPreviewDependencies(): AppDependencies {
     screenOrientation: { applyDefault: noop, allowLandscape: noop },
     DateTimePicker: BrowserDateTimePicker,
     getLanguageCodes,
+    applyNativeTheme: noop,
     playLightHaptic: noop,
     hideSplashScreen: noop,
     restartApp: () => location.reload(),

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ThemePreference } from '@/theme/themePreference';
 import type { AppLifecycle } from './appLifecycle';
 import type { BackgroundTask } from './backgroundTask';
 import type { Browser } from './browser';
@@ -45,6 +46,8 @@ export interface AppDependencies {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Returns the user's preferred languages as ISO 639 codes, the first choice first. */
   getLanguageCodes: () => string[];
+  /** Makes the system's pickers, menus and keyboard follow the app's theme. */
+  applyNativeTheme: (preference: ThemePreference) => void;
   playLightHaptic: () => void;
   /** The splash screen stays until this is called. */
   hideSplashScreen: () => void;

@@ -4,8 +4,6 @@ export interface DateTimePickerProps {
   /** The field's label. */
   title: string;
   initialValue: string;
-  /** The last date that can be picked. */
-  maximumDate?: string;
   onPick: (value: string) => void;
   onCancel: () => void;
 }

@@ -1,14 +1,6 @@
 import type { ImageSize, TemporaryImage } from './temporaryImages';
 
-/** A rectangle inside the upright image, in whole pixels. */
-export interface CropRegion extends ImageSize {
-  left: number;
-  top: number;
-}
-
 export interface JpegOptions {
-  /** Applied before the resize. */
-  crop?: CropRegion;
   /** A longer side is scaled down to this length. A smaller image is never enlarged. */
   maxSidePx: number;
   /** From 0 to 1. */
@@ -16,8 +8,6 @@ export interface JpegOptions {
 }
 
 export interface ImageResizer {
-  /** Returns the size after the EXIF rotation is applied. */
-  getUprightSize(uri: string): Promise<ImageSize>;
   /** Writes a new upright JPEG with no metadata. The file at `uri` stays. */
   createJpeg(uri: string, options: JpegOptions): Promise<TemporaryImage>;
 }

@@ -77,6 +77,7 @@ export function createFakeDevice({
     },
     ...createFakeDateTimePicker(),
     getLanguageCodes: () => languageCodes,
+    applyNativeTheme: (preference: string) => recordCall(`applyNativeTheme ${preference}`),
     playLightHaptic: () => recordCall('playLightHaptic'),
     hideSplashScreen: () => recordCall('hideSplashScreen'),
     restartApp: () => recordCall('restartApp'),

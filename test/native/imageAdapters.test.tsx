@@ -75,7 +75,7 @@ describe('expoGalleryPicker', () => {
 });
 
 describe('expoImageResizer', () => {
-  const { sourceSizes, unreleasedObjects, onCrop, onSave } = imageManipulatorState;
+  const { sourceSizes, unreleasedObjects, onSave } = imageManipulatorState;
   const options = { maxSidePx: 2000, quality: 0.8 };
 
   beforeEach(() => void sourceSizes.set(IMAGE_URI, { width: 3000, height: 4000 }));
@@ -96,16 +96,7 @@ describe('expoImageResizer', () => {
     expect(onSave).toHaveBeenLastCalledWith({ format: 'jpeg', compress: 0.8 });
   });
 
-  it('crops before it limits the size', async () => {
-    const crop = { left: 100, top: 900, width: 2800, height: 1400 };
-    const image = await expoImageResizer.createJpeg(IMAGE_URI, { ...options, crop });
-
-    expect(onCrop).toHaveBeenCalledWith({ originX: 100, originY: 900, width: 2800, height: 1400 });
-    expect(image).toMatchObject({ width: 2000, height: 1000 });
-  });
-
   it('releases every bitmap', async () => {
-    await expoImageResizer.getUprightSize(IMAGE_URI);
     await expoImageResizer.createJpeg(IMAGE_URI, options);
     expect(unreleasedObjects.size).toBe(0);
   });

@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/startup/runtimeHooks';
@@ -11,8 +11,10 @@ function ThemedStatusBar(): ReactNode {
 
 /** Applies the user's language and theme. */
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
-  const { i18n, preferencesStore } = useRuntime();
+  const { dependencies, i18n, preferencesStore } = useRuntime();
   const theme = useStore(preferencesStore, (state) => state.preferences.theme);
+  useEffect(() => dependencies.applyNativeTheme(theme), [dependencies, theme]);
+
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider preference={theme}>

@@ -5,8 +5,8 @@ import { formatPickedValue, toPickerDates } from './pickerDates';
 
 /** Uses the imperative API, because the library's component reopens its dialog on a re-render. */
 export function AndroidDateTimePicker(props: DateTimePickerProps): null {
-  const { mode } = props;
-  const getPickerDates = useEffectEvent(() => toPickerDates(props));
+  const { mode, initialValue } = props;
+  const getPickerDates = useEffectEvent(() => toPickerDates(mode, initialValue));
   const onPick = useEffectEvent(props.onPick);
   const onCancel = useEffectEvent(props.onCancel);
 

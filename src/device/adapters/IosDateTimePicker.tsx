@@ -11,8 +11,8 @@ import { formatPickedValue, toPickerDates } from './pickerDates';
 const pickerLocales: Record<Language, string> = { en: 'en-GB', it: 'it-IT' };
 
 export function IosDateTimePicker(props: DateTimePickerProps): ReactElement {
-  const { mode, title, onPick, onCancel } = props;
-  const pickerDates = toPickerDates(props);
+  const { mode, title, initialValue, onPick, onCancel } = props;
+  const pickerDates = toPickerDates(mode, initialValue);
   const [pickedDate, setPickedDate] = useState(pickerDates.value);
   const language = useLanguage();
   const themeName = useThemeName();

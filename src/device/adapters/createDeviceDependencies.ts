@@ -3,7 +3,7 @@ import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import * as SplashScreen from 'expo-splash-screen';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import type { AppDependencies } from '../appDependencies';
 import { AndroidDateTimePicker } from './AndroidDateTimePicker';
 import { createCrashlyticsReporter } from './crashlyticsReporter';
@@ -55,6 +55,8 @@ export function createDeviceDependencies(): AppDependencies {
     screenOrientation: expoScreenOrientation,
     DateTimePicker: Platform.OS === 'android' ? AndroidDateTimePicker : IosDateTimePicker,
     getLanguageCodes,
+    applyNativeTheme: (preference) =>
+      Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference),
     // A device without a vibration motor can reject the call.
     playLightHaptic: () => void impactAsync(ImpactFeedbackStyle.Light).catch(noop),
     hideSplashScreen: SplashScreen.hide,

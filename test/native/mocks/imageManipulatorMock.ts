@@ -7,7 +7,6 @@ export const imageManipulatorState = {
   /** The upright size of each file that can be decoded, by URI. */
   sourceSizes: new Map<string, ImageSize>(),
   unreleasedObjects: new Set<object>(),
-  onCrop: jest.fn(),
   onSave: jest.fn(),
 };
 
@@ -19,18 +18,12 @@ function createSharedObject<Members extends object>(members: Members) {
 
 /** Follows ImageManipulatorContext.kt: operations accumulate, and errors surface on render. */
 function createContext(uri: string) {
-  const { sourceSizes, onCrop, onSave } = imageManipulatorState;
+  const { sourceSizes, onSave } = imageManipulatorState;
   let size = sourceSizes.get(uri);
 
-  function setSize({ width, height }: ImageSize) {
-    size &&= { width, height };
-  }
-
   return createSharedObject({
-    resize: setSize,
-    crop(rectangle: ImageSize) {
-      onCrop(rectangle);
-      setSize(rectangle);
+    resize({ width, height }: ImageSize) {
+      size &&= { width, height };
     },
     async renderAsync() {
       if (!size) throw new Error('Could not load the image');
