@@ -16,7 +16,7 @@ const statusCodes = {
   unavailable: 503,
 } as const;
 
-export type HttpErrorCode = keyof typeof statusCodes;
+type HttpErrorCode = keyof typeof statusCodes;
 
 interface HttpErrorOptions {
   /** Technical English that follows the message. It names parameters and never repeats a value. */

@@ -6,7 +6,7 @@ import { migrateDatabase, migrationScripts } from '../../../server/db/migrateDat
 
 const TEMPLATE_PREFIX = 'cipresso_template_';
 
-export interface TestDatabase {
+interface TestDatabase {
   url: string;
   drop(): Promise<void>;
 }
