@@ -79,7 +79,7 @@ const config: ExpoConfig = {
     ],
     './plugins/withoutIosDatabaseBackup',
     './plugins/withoutPushNotifications',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-background-task',
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-secure-store', { faceIDPermission: false }],

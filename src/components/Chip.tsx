@@ -39,7 +39,7 @@ const useStyles = createStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md - 1,
+    paddingHorizontal: 10,
     paddingVertical: spacing.sm,
     borderWidth: 1,
     borderColor: colors.border,
