@@ -74,7 +74,7 @@ export const wizard = {
     filledFields: { sex: 'sex', birthDate: 'birth date', birthPlace: 'birth place' },
     filledOne: '{{last}} filled in',
     filledSeveral: '{{others}} and {{last}} filled in',
-    chooseCentury: "The tax code doesn't give the century. Which date is right?",
+    chooseCentury: 'The code fits two birth years. Which is right?',
     birthDate: 'The tax code gives this birth date.',
     birthPlace: 'The tax code says {{place}}',
   },

@@ -77,7 +77,7 @@ export const wizard: typeof en = {
     filledFields: { sex: 'sesso', birthDate: 'data di nascita', birthPlace: 'luogo di nascita' },
     filledOne: 'Dal codice: {{last}}',
     filledSeveral: 'Dal codice: {{others}} e {{last}}',
-    chooseCentury: 'Il codice fiscale non indica il secolo. Qual è la data giusta?',
+    chooseCentury: 'Due anni di nascita possibili: qual è?',
     birthDate: 'Il codice fiscale indica questa data di nascita.',
     birthPlace: 'Il codice fiscale indica {{place}}',
   },

@@ -5,7 +5,7 @@ export type DateTimeFieldPath = FieldPathOfKind<'dateTime'>;
 
 const dayOffsets: Record<DateTimeFieldPath, number[]> = {
   'death.dateTime': [0, -1],
-  'funeral.dateTime': [1, 2, 3, 4, 5, 6],
+  'funeral.dateTime': [1, 2, 3, 4],
   'funeral.transferDateTime': [0, 1, 2, 3],
 };
 
@@ -13,7 +13,7 @@ const dayOffsets: Record<DateTimeFieldPath, number[]> = {
 export const usualTimes: Record<DateTimeFieldPath, string[]> = {
   'death.dateTime': [],
   'funeral.dateTime': ['09:00', '10:00', '10:30', '11:00', '14:30', '15:00', '15:30', '16:00'],
-  'funeral.transferDateTime': ['08:00', '09:00', '10:00', '12:00', '14:00', '16:00', '18:00'],
+  'funeral.transferDateTime': ['09:00', '11:00', '15:00', '17:00'],
 };
 
 export function listSuggestedDates(path: DateTimeFieldPath, currentDate: string): string[] {

@@ -7,8 +7,8 @@ import { foldText, splitSearchTerms } from '@/shared/text/searchText';
 
 export type TextFieldPath = FieldPathOfKind<'text' | 'code' | 'phone' | 'email'>;
 
-const MAX_SUGGESTION_COUNT = 8;
-const usualEmailDomains = ['gmail.com', 'libero.it', 'hotmail.it', 'virgilio.it', 'yahoo.it'];
+const MAX_SUGGESTION_COUNT = 4;
+const usualEmailDomains = ['gmail.com', 'libero.it', 'hotmail.it', 'virgilio.it'];
 /** As Italian documents print them. */
 const usualIssuers: Record<IdDocumentType, string[]> = {
   id_card: ["Ministero dell'Interno"],

@@ -1,30 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
-import { Chip } from '@/components/Chip';
 import { FieldMessage } from '@/components/FieldMessage';
 import { computePersonAge } from '@/intake/form/personAge';
 import type { PersonRole } from '@/shared/model/serviceContent';
 import { foldText } from '@/shared/text/searchText';
 import { formatNumericDate } from '@/shared/time/calendarDate';
-import { spacing } from '@/theme';
 import { useDraft, useDraftActions } from '../draftContext';
 import { DateField } from './DateField';
-import { SuggestionChips, toTextOptions } from './SuggestionChips';
+import type { CellSize } from './FieldRow';
+import { SuggestionChips } from './SuggestionChips';
 import { TextInputField } from './TextInputField';
+import { useLatch } from './useLatch';
 
 const pickerDefaults: Record<PersonRole, string> = {
   principal: '1965-01-01',
   deceased: '1940-01-01',
 };
 
-export function BirthDateField({ person }: { person: PersonRole }): ReactNode {
+export function BirthDateField({
+  person,
+  size,
+}: {
+  person: PersonRole;
+  size: CellSize;
+}): ReactNode {
   const { t } = useTranslation();
   const age = useDraft((state) => computePersonAge(state, person));
   return (
     <DateField
       path={`${person}.birthDate`}
+      size={size}
       pickerDefault={pickerDefaults[person]}
       hint={age === null ? null : { tone: 'hint', text: t('common.age', { count: age }) }}
     />
@@ -40,25 +47,31 @@ export function BirthDateChoice({ person }: { person: PersonRole }): ReactNode {
     useShallow((state) => dates.map((date) => computePersonAge(state, person, date))),
   );
   const birthDate = useDraft((state) => state.evaluation.content[person].birthDate);
-  if (dates.every((date) => date === birthDate)) return null;
+  const isAmbiguous = dates.length > 1;
+  const needsChoice = dates.length > 0 && !dates.some((date) => date === birthDate);
+  const neededChoice = useLatch(needsChoice);
+  if (!(isAmbiguous ? neededChoice : needsChoice)) return null;
+
+  function formatLabel(date: string, index: number): string {
+    const age = ages[index] ?? null;
+    const dateText = isAmbiguous ? date.slice(0, 4) : formatNumericDate(date);
+    return age === null ? dateText : `${dateText} · ${t('common.age', { count: age })}`;
+  }
 
   return (
     <View>
       <FieldMessage
         tone="hint"
         icon="help-circle-outline"
-        text={t(dates.length > 1 ? 'wizard.taxCode.chooseCentury' : 'wizard.taxCode.birthDate')}
+        text={t(isAmbiguous ? 'wizard.taxCode.chooseCentury' : 'wizard.taxCode.birthDate')}
       />
-      <View style={styles.chips}>
-        {dates.map((date, index) => (
-          <Chip
-            key={date}
-            label={`${dates.length > 1 ? date.slice(0, 4) : formatNumericDate(date)} · ${t('common.age', { count: ages[index] ?? 0 })}`}
-            selected={date === birthDate}
-            onPress={() => setFields({ [`${person}.birthDate`]: formatNumericDate(date) })}
-          />
-        ))}
-      </View>
+      <SuggestionChips
+        fieldLabel={t(`fields.${person}.birthDate`)}
+        suggestions={dates}
+        value={birthDate}
+        formatLabel={formatLabel}
+        onChoose={(date) => setFields({ [`${person}.birthDate`]: formatNumericDate(date) })}
+      />
     </View>
   );
 }
@@ -82,7 +95,7 @@ export function BirthPlaceField({ person }: { person: PersonRole }): ReactNode {
       {differingPlace && (
         <SuggestionChips
           fieldLabel={t(`fields.${path}`)}
-          options={toTextOptions([differingPlace])}
+          suggestions={[differingPlace]}
           value={null}
           onChoose={(place) => setFields({ [path]: place })}
         />
@@ -90,7 +103,3 @@ export function BirthPlaceField({ person }: { person: PersonRole }): ReactNode {
     </TextInputField>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-});

@@ -1,27 +1,31 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
 import { FieldFrame } from '@/components/FieldFrame';
-import { type ChoiceOption, SegmentedControl } from '@/components/SegmentedControl';
+import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { useLanguage } from '@/i18n/useLanguage';
 import { fieldKinds, type FieldPathOfKind, type FieldValue } from '@/shared/model/fields';
 import { type OptionGroup, optionLabels } from '@/shared/text/optionLabels';
+import { useLayout } from '@/theme';
+import { ClearButton } from './ClearButton';
 import { FieldAnchor } from './FieldAnchor';
 import type { CellSize } from './FieldRow';
 import { SuggestionChips } from './SuggestionChips';
 import { useField } from './useField';
+import { useLatch } from './useLatch';
 
 type ChoicePath = FieldPathOfKind<OptionGroup>;
 type ChoiceValue = NonNullable<FieldValue<ChoicePath>>;
 
-/** The groups that have too many options for segments, each with its most frequent answers. */
+/** The groups whose options do not fit in segments, each with its most frequent answers. */
 const usualChoices: Partial<Record<OptionGroup, ChoiceValue[]>> = {
-  relationship: ['spouse', 'child', 'sibling', 'grandchild', 'nephew_or_niece'],
-  maritalStatus: ['widowed', 'married', 'never_married', 'divorced'],
-  burialType: ['earth', 'wall_niche', 'family_tomb', 'undecided'],
-  ashesDestination: ['niche', 'family_custody', 'outdoor_scattering', 'undecided'],
+  relationship: ['spouse', 'child', 'sibling', 'grandchild'],
+  maritalStatus: ['widowed', 'married', 'never_married'],
+  burialType: ['earth', 'wall_niche', 'family_tomb'],
+  ashesDestination: ['niche', 'family_custody', 'undecided'],
+};
+const compactUsualChoices: typeof usualChoices = {
+  ...usualChoices,
+  idDocumentType: ['id_card', 'licence'],
 };
 
 interface ChoiceFieldProps {
@@ -30,26 +34,27 @@ interface ChoiceFieldProps {
 }
 
 export function ChoiceField({ path, size = 'long' }: ChoiceFieldProps): ReactNode {
-  const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const language = useLanguage();
   const { label, required, message, value, setValue } = useField(path);
   const group = fieldKinds[path];
-  const options = Object.entries(optionLabels[language][group]).map(
-    ([optionValue, optionLabel]) =>
-      ({ value: optionValue, label: optionLabel }) as ChoiceOption<ChoiceValue>,
-  );
-  const usualOptions = usualChoices[group]?.flatMap((usualValue) =>
-    options.filter((option) => option.value === usualValue),
-  );
+  const labels: Record<string, string> = optionLabels[language][group];
+  const options = Object.entries(labels).map(([optionValue, optionLabel]) => ({
+    value: optionValue as ChoiceValue,
+    label: optionLabel,
+  }));
+  const usualValues = (isCompact ? compactUsualChoices : usualChoices)[group];
+  const hasSuggestions = useLatch(value === null);
   const fieldProps = { label, required, message };
 
-  if (usualOptions) {
+  if (usualValues) {
     return (
       <FieldAnchor field={path} size={size}>
         <SelectField {...fieldProps} options={options} value={value} onChange={setValue} />
         <SuggestionChips
           fieldLabel={label}
-          options={usualOptions}
+          suggestions={hasSuggestions ? usualValues : []}
+          formatLabel={(usualValue) => labels[usualValue] ?? ''}
           value={value}
           onChoose={setValue}
         />
@@ -62,26 +67,8 @@ export function ChoiceField({ path, size = 'long' }: ChoiceFieldProps): ReactNod
         <SegmentedControl label={label} options={options} value={value} onChange={setValue} />
       </FieldFrame>
       {value !== null && !required && (
-        <Button
-          variant="text"
-          label={t('wizard.clear')}
-          accessibilityLabel={t('wizard.clearField', { field: label })}
-          style={styles.clearButton}
-          onPress={() => setValue(null)}
-        />
+        <ClearButton fieldLabel={label} onPress={() => setValue(null)} />
       )}
     </FieldAnchor>
   );
 }
-
-const styles = StyleSheet.create({
-  // On the label's line, with its touch area above the segments and not over them.
-  clearButton: {
-    position: 'absolute',
-    top: -23,
-    right: 0,
-    justifyContent: 'flex-end',
-    paddingRight: 0,
-    paddingBottom: 6,
-  },
-});

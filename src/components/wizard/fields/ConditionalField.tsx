@@ -1,7 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { isFieldRelevant } from '@/intake/form/fieldRelevance';
 import { type FieldPath, isFieldExcluded } from '@/shared/model/fields';
 import { useDraft } from '../draftContext';
+import { useLatch } from './useLatch';
 
 interface ConditionalFieldProps {
   path: FieldPath;
@@ -12,7 +13,6 @@ interface ConditionalFieldProps {
 export function ConditionalField({ path, children }: ConditionalFieldProps): ReactNode {
   const isExcluded = useDraft((state) => isFieldExcluded(state.evaluation.content, path));
   const isRelevant = useDraft((state) => isFieldRelevant(state, path));
-  const [wasRelevant, setWasRelevant] = useState(isRelevant);
-  if (isRelevant && !wasRelevant) setWasRelevant(true);
+  const wasRelevant = useLatch(isRelevant);
   return wasRelevant && !isExcluded ? children : null;
 }

@@ -7,6 +7,7 @@ import { parseDateInput } from '@/lib/parseDateInput';
 import { parseTimeInput } from '@/lib/parseTimeInput';
 import { formatNumericDate } from '@/shared/time/calendarDate';
 import { useDependencies } from '@/startup/runtimeHooks';
+import { spacing } from '@/theme';
 import { inputPresets } from './inputPresets';
 
 const modes = {
@@ -86,4 +87,7 @@ export function DateOrTimeInput({
   );
 }
 
-const styles = StyleSheet.create({ input: { paddingRight: 0 } });
+const styles = StyleSheet.create({
+  // The text may use the blank edge of the picker button.
+  input: { paddingRight: 0, marginRight: -spacing.sm },
+});

@@ -12,12 +12,14 @@ import { parseDateInput } from '@/lib/parseDateInput';
 import { parseTimeInput } from '@/lib/parseTimeInput';
 import { formatNumericDate } from '@/shared/time/calendarDate';
 import { useDraft } from '../draftContext';
+import { ClearButton } from './ClearButton';
 import { DateOrTimeInput } from './DateOrTimeInput';
 import { FieldAnchor } from './FieldAnchor';
 import { FieldCell, FieldRow } from './FieldRow';
 import { useForm } from './formContext';
-import { SuggestionChips, toTextOptions } from './SuggestionChips';
+import { SuggestionChips } from './SuggestionChips';
 import { useField } from './useField';
+import { useLatch } from './useLatch';
 
 const PICKER_DEFAULT_TIME = '12:00';
 
@@ -28,17 +30,15 @@ export function DateTimeField({ path }: { path: DateTimeFieldPath }): ReactNode 
   const timeRef = useRef<TextInput>(null);
   const currentDate = useDraft((state) => state.currentDate);
   const { formatShortDay } = useFormatters(useDraft((state) => state.ruleSet.timeZone));
-  const { value, setValue, required, message, onFocus, onBlur } = useField(path);
+  const { label, value, setValue, required, message, onFocus, onBlur } = useField(path);
 
   const date = parseDateInput(value.date);
   const time = parseTimeInput(value.time);
+  const hasSuggestions = useLatch(!date || !time || message !== null);
+  const isClearable = !required && value.date + value.time !== '';
   const dateLabel = t(`wizard.dateTimeInputs.${path}.date`);
   const timeLabel = t(`wizard.dateTimeInputs.${path}.time`);
-  const sharedProps = { required, onFocus, onBlur };
-  const dateOptions = listSuggestedDates(path, currentDate).map((suggestedDate) => ({
-    value: suggestedDate,
-    label: formatShortDay(suggestedDate, currentDate),
-  }));
+  const sharedProps = { required, accessibilityHint: message?.text, onFocus, onBlur };
 
   return (
     <FieldAnchor field={path} size="long" inputRef={date && !time ? timeRef : dateRef}>
@@ -73,22 +73,28 @@ export function DateTimeField({ path }: { path: DateTimeFieldPath }): ReactNode 
         </FieldCell>
       </FieldRow>
       {message && <FieldMessage {...message} />}
-      <View>
-        <SuggestionChips
-          fieldLabel={dateLabel}
-          options={dateOptions}
-          value={date}
-          onChoose={(chosenDate) => setValue({ ...value, date: formatNumericDate(chosenDate) })}
-        />
-        {date && (
+      {hasSuggestions && (
+        <View>
           <SuggestionChips
-            fieldLabel={timeLabel}
-            options={toTextOptions(usualTimes[path])}
-            value={time}
-            onChoose={(chosenTime) => setValue({ ...value, time: chosenTime })}
+            fieldLabel={dateLabel}
+            suggestions={listSuggestedDates(path, currentDate)}
+            formatLabel={(suggestedDate) => formatShortDay(suggestedDate, currentDate)}
+            value={date}
+            onChoose={(chosenDate) => setValue({ ...value, date: formatNumericDate(chosenDate) })}
           />
-        )}
-      </View>
+          {date && (
+            <SuggestionChips
+              fieldLabel={timeLabel}
+              suggestions={usualTimes[path]}
+              value={time}
+              onChoose={(chosenTime) => setValue({ ...value, time: chosenTime })}
+            />
+          )}
+        </View>
+      )}
+      {isClearable && (
+        <ClearButton fieldLabel={label} onPress={() => setValue({ date: '', time: '' })} />
+      )}
     </FieldAnchor>
   );
 }

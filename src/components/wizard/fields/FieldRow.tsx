@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '@/theme';
 
 /** At the default font size, `short` fits a time, `medium` a date, and `long` both. */
-const minWidths = { short: 112, medium: 160, long: 284 };
+const minWidths = { short: 112, medium: 156, long: 284 };
 
 export type CellSize = keyof typeof minWidths;
 

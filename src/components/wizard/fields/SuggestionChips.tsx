@@ -1,56 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/Chip';
-import type { ChoiceOption } from '@/components/SegmentedControl';
-import { spacing } from '@/theme';
 
 interface SuggestionChipsProps<Value extends string> {
   /** The label of the field that a chip fills. */
   fieldLabel: string;
-  options: ChoiceOption<Value>[];
+  suggestions: Value[];
   value: string | null;
-  onChoose: (value: Value) => void;
+  /** The default shows a suggestion as it is. */
+  formatLabel?: (suggestion: Value, index: number) => string;
+  onChoose: (suggestion: Value) => void;
 }
 
-/** One-tap answers. They take a single line, which stays in view above the keyboard. */
+/** One-tap answers. Keep them mounted after a tap, or a second tap lands on the next field. */
 export function SuggestionChips<Value extends string>({
   fieldLabel,
-  options,
+  suggestions,
   value,
+  formatLabel = String,
   onChoose,
 }: SuggestionChipsProps<Value>): ReactNode {
   const { t } = useTranslation();
-  if (options.length === 0) return null;
+  if (suggestions.length === 0) return null;
   return (
-    <ScrollView
-      horizontal
+    <View
+      role="group"
       accessibilityLabel={t('wizard.suggestions', { field: fieldLabel })}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.chips}
+      style={styles.chips}
     >
-      {options.map((option) => (
+      {suggestions.map((suggestion, index) => (
         <Chip
-          key={option.value}
-          label={option.label}
-          selected={option.value === value}
+          key={suggestion}
+          label={formatLabel(suggestion, index)}
+          selected={suggestion === value}
           onPress={() => {
-            onChoose(option.value);
+            onChoose(suggestion);
             Keyboard.dismiss();
           }}
         />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
-export function toTextOptions(texts: string[]): ChoiceOption<string>[] {
-  return texts.map((text) => ({ value: text, label: text }));
-}
-
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
-  chips: { gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
 });

@@ -10,7 +10,7 @@ import { FieldAnchor } from './FieldAnchor';
 import type { CellSize } from './FieldRow';
 import { useForm } from './formContext';
 import { inputPresets } from './inputPresets';
-import { SuggestionChips, toTextOptions } from './SuggestionChips';
+import { SuggestionChips } from './SuggestionChips';
 import { useField } from './useField';
 
 interface TextInputFieldProps {
@@ -19,8 +19,13 @@ interface TextInputFieldProps {
   /** Shown while the field has no issue and no office message. */
   hint?: FieldMessageProps | null;
   trailing?: ReactNode;
+  returnKeyType?: 'next' | 'done';
   /** Follows the field, in its cell. */
   children?: ReactNode;
+}
+
+function formatEmailDomain(email: string): string {
+  return email.slice(email.indexOf('@'));
 }
 
 export function TextInputField({
@@ -28,6 +33,7 @@ export function TextInputField({
   size = 'long',
   hint,
   trailing,
+  returnKeyType = 'next',
   children,
 }: TextInputFieldProps): ReactNode {
   const form = useForm();
@@ -64,12 +70,14 @@ export function TextInputField({
         {...field}
         message={message ?? hint}
         trailing={trailing}
+        returnKeyType={returnKeyType}
         onChangeText={changeText}
         onSubmitEditing={() => form.focusNextInput(path)}
       />
       <SuggestionChips
         fieldLabel={field.label}
-        options={toTextOptions(suggestions)}
+        suggestions={suggestions}
+        formatLabel={fieldKinds[path] === 'email' ? formatEmailDomain : undefined}
         value={field.value}
         onChoose={chooseSuggestion}
       />

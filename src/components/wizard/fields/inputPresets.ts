@@ -4,7 +4,7 @@ import { MAX_TEXT_LENGTH } from '@/shared/model/limits';
 
 type InputPreset = Omit<TextFieldProps, 'label'>;
 
-/** The details are a family's: the system must not correct them, learn them or offer the user's own. */
+/** The details are a family's: the system must not correct them or offer the user's own. */
 export const privateInputProps = {
   autoComplete: 'off',
   autoCorrect: false,

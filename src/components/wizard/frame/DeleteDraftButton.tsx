@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAlert } from '@/components/dialog/useAlert';
 import { useConfirm } from '@/components/dialog/useConfirm';
 import { IconButton } from '@/components/IconButton';
 import { Row } from '@/components/Row';
+import { spacing } from '@/theme';
 import { useDraft, useDraftActions } from '../draftContext';
 import { leaveWizard } from './leaveWizard';
 
@@ -28,7 +30,13 @@ export function DeleteDraftButton({ variant }: { variant: 'icon' | 'row' }): Rea
   }
 
   return variant === 'icon' ? (
-    <IconButton icon="trash-outline" color="textMuted" label={label} onPress={confirmAndDelete} />
+    <IconButton
+      icon="trash-outline"
+      color="textMuted"
+      label={label}
+      style={styles.iconButton}
+      onPress={confirmAndDelete}
+    />
   ) : (
     <Row
       icon="trash-outline"
@@ -39,3 +47,5 @@ export function DeleteDraftButton({ variant }: { variant: 'icon' | 'row' }): Rea
     />
   );
 }
+
+const styles = StyleSheet.create({ iconButton: { marginRight: -spacing.md } });

@@ -21,7 +21,7 @@ export function WizardFrame(): ReactNode {
   return (
     <View style={styles.panes}>
       {isWide && <StepPane onClose={closeWizard} />}
-      <View style={styles.formPane}>
+      <View style={[styles.formPane, isWide && styles.wideFormPane]}>
         {!isWide && <DraftTopBar onClose={closeWizard} />}
         {!isWide && <StepBar />}
         {hasSaveFailed && (
@@ -42,5 +42,6 @@ export function WizardFrame(): ReactNode {
 const styles = StyleSheet.create({
   panes: { flex: 1, flexDirection: 'row' },
   formPane: { flex: 1 },
+  wideFormPane: { paddingTop: spacing.md },
   notice: { ...readableColumn, paddingVertical: spacing.xs },
 });

@@ -24,7 +24,7 @@ export function DeathStep(): ReactNode {
       <SectionLabel>{t('wizard.sections.certification')}</SectionLabel>
       <FieldRow>
         <ChoiceField path="death.causeCategory" />
-        <TextInputField path="death.doctor" />
+        <TextInputField path="death.doctor" returnKeyType="done" />
       </FieldRow>
     </>
   );

@@ -37,8 +37,12 @@ export function DeceasedStep(): ReactNode {
       </FieldRow>
       <BirthDateChoice person="deceased" />
       <FieldRow>
-        <ChoiceField path="deceased.sex" size="medium" />
-        <BirthDateField person="deceased" />
+        <FieldCell size="long">
+          <FieldRow>
+            <ChoiceField path="deceased.sex" size="medium" />
+            <BirthDateField person="deceased" size="medium" />
+          </FieldRow>
+        </FieldCell>
         <BirthPlaceField person="deceased" />
         <ConditionalField path="deceased.citizenship">
           <TextInputField path="deceased.citizenship" />

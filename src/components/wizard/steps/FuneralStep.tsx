@@ -36,7 +36,7 @@ export function FuneralStep(): ReactNode {
       <FieldRow>
         <DateTimeField path="funeral.transferDateTime" />
         <ConditionalField path="funeral.transferDestination">
-          <TextInputField path="funeral.transferDestination" />
+          <TextInputField path="funeral.transferDestination" returnKeyType="done" />
         </ConditionalField>
       </FieldRow>
     </>

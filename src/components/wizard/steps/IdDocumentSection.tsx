@@ -21,7 +21,7 @@ export function IdDocumentSection({ person }: { person: PersonRole }): ReactNode
       </FieldRow>
       <FieldRow>
         <DateField path={`${person}.idDoc.issueDate`} />
-        <DateField path={`${person}.idDoc.expiryDate`} />
+        <DateField path={`${person}.idDoc.expiryDate`} returnKeyType="done" />
       </FieldRow>
     </>
   );

@@ -25,7 +25,7 @@ export function PrincipalStep(): ReactNode {
       </FieldRow>
       <BirthDateChoice person="principal" />
       <FieldRow>
-        <BirthDateField person="principal" />
+        <BirthDateField person="principal" size="long" />
         <ConditionalField path="principal.birthPlace">
           <BirthPlaceField person="principal" />
         </ConditionalField>

@@ -3,24 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '@/components/AppText';
-import { Icon, type IconName } from '@/components/Icon';
+import { Icon } from '@/components/Icon';
 import { IconButton } from '@/components/IconButton';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { useLanguage } from '@/i18n/useLanguage';
 import { getProcedureLabel } from '@/intake/form/checklist';
 import { MAX_NOTE_LENGTH } from '@/shared/model/limits';
-import { type ProcedureState, procedureStateSchema } from '@/shared/model/options';
+import { procedureStateSchema } from '@/shared/model/options';
 import { optionLabels } from '@/shared/text/optionLabels';
-import { type ColorName, MIN_TOUCH_SIZE, spacing } from '@/theme';
+import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { useDraft, useDraftActions } from '../draftContext';
 import { privateInputProps } from '../fields/inputPresets';
-
-const stateIcons: Record<ProcedureState, { name: IconName; color: ColorName }> = {
-  todo: { name: 'ellipse-outline', color: 'textMuted' },
-  done: { name: 'checkmark-circle', color: 'success' },
-  not_needed: { name: 'remove-circle-outline', color: 'textMuted' },
-};
 
 export function ProcedureRow({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
@@ -48,7 +42,6 @@ export function ProcedureRow({ code }: { code: string }): ReactNode {
     <View style={styles.row}>
       <View style={styles.columns}>
         <View style={styles.heading}>
-          <Icon size={22} {...stateIcons[procedure.state]} />
           <AppText
             variant="bodyStrong"
             color={procedure.state === 'not_needed' ? 'textMuted' : 'text'}
@@ -56,6 +49,7 @@ export function ProcedureRow({ code }: { code: string }): ReactNode {
           >
             {label}
           </AppText>
+          {procedure.state === 'done' && <Icon name="checkmark-circle" color="success" size={22} />}
           {!isNoteVisible && (
             <IconButton
               icon="chatbox-ellipses-outline"
@@ -108,7 +102,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
   },
-  label: { flex: 1, paddingVertical: spacing.xs },
-  noteButton: { marginRight: -spacing.sm },
+  label: { flexShrink: 1, paddingVertical: spacing.xs },
+  noteButton: { marginLeft: 'auto', marginRight: -spacing.sm },
   states: { flexGrow: 1, flexShrink: 1, flexBasis: 300 },
 });

@@ -8,6 +8,7 @@ import { SectionLabel } from '@/components/SectionLabel';
 import {
   type ChecklistGroup,
   checklistGroups,
+  countProcedures,
   getProcedureGroup,
   isProcedureRelevant,
 } from '@/intake/form/checklist';
@@ -16,10 +17,22 @@ import { OfficeMessages } from '../fields/OfficeMessages';
 import { ProcedureRow } from './ProcedureRow';
 
 function ProcedureCard({ title, codes }: { title: string; codes: string[] }): ReactNode {
+  const { t } = useTranslation();
+  const counts = useDraft(
+    useShallow(({ evaluation }) =>
+      countProcedures(evaluation.content.procedures.filter(({ code }) => codes.includes(code))),
+    ),
+  );
   if (codes.length === 0) return null;
+
+  const progress = (
+    <AppText variant="caption" color="textMuted">
+      {t('summary.proceduresDone', counts)}
+    </AppText>
+  );
   return (
     <>
-      <SectionLabel>{title}</SectionLabel>
+      <SectionLabel action={counts.totalCount > 0 && progress}>{title}</SectionLabel>
       <Card>
         {codes.map((code) => (
           <ProcedureRow key={code} code={code} />
