@@ -15,7 +15,7 @@
 
 .notice h1 {
   margin: 0.2em 0 0.1em;
-  font-size: 2.7em;
+  font-size: min(2.7em, 11vw);
   line-height: 1.05;
 }
 

@@ -33,6 +33,7 @@ h1 {
 }
 
 .firm {
+  font-size: min(1rem, 4vw);
   letter-spacing: 0.14em;
   text-transform: uppercase;
 }
