@@ -15,7 +15,7 @@ import { type SampleHome, triesteHome } from './sampleAccounts';
 import { createSampleId } from './sampleId';
 import { listServiceDefinitions, type ServiceDefinition } from './serviceDefinitions';
 
-export interface SampleImage {
+interface SampleImage {
   kind: MediaKind;
   reference: MediaReference;
   bytes: Buffer;

@@ -28,7 +28,9 @@ export function sendError(reply: FastifyReply, statusCode: number): FastifyReply
 }
 
 export function sendConflict(reply: FastifyReply, remoteId: string): FastifyReply {
-  return reply.code(409).send({ code: 'conflict', message: 'Changed at office', remoteId });
+  return reply
+    .code(409)
+    .send({ code: 'changed_at_office', message: 'Changed at office', remoteId });
 }
 
 /** A conflict names a service that the app can reload, so the office records a new one first. */

@@ -15,8 +15,8 @@ export interface AdminContext extends AdminProcess {
   clock: Clock;
 }
 
-/** Returns the lines that it has to print. */
-export type CommandHandler<Arguments extends unknown[]> = (
+/** Returns the lines to print. */
+type CommandHandler<Arguments extends unknown[]> = (
   context: AdminContext,
   ...commandArguments: Arguments
 ) => Promise<string[]>;
