@@ -70,7 +70,7 @@ export function isClockWrong(session: Session, now: Date, clockOffsetMs: number 
     : Math.abs(clockOffsetMs) > CLOCK_TOLERANCE_MS;
 }
 
-/** The only home needs no choice. A selection lapses when the office removes the user from it. */
+/** The office can remove the user from the selected home. An only home left needs no choice. */
 export function findSelectedHome({ homes, selectedHomeId }: Session): FuneralHome | undefined {
   return homes.length === 1 ? homes[0] : homes.find((home) => home.id === selectedHomeId);
 }

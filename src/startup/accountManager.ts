@@ -132,8 +132,10 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
 
   async function startSession(response: SessionResponse): Promise<SignInResult> {
     if (store.getState().status === 'signed_in') return 'cancelled';
-    if (response.homes.length === 0) return 'no_home';
-    const userRuntime = await openUserRuntime({ ...addTimestamps(response), selectedHomeId: null });
+    const [firstHome, secondHome] = response.homes;
+    if (!firstHome) return 'no_home';
+    const selectedHomeId = secondHome ? null : firstHome.id;
+    const userRuntime = await openUserRuntime({ ...addTimestamps(response), selectedHomeId });
     if (!userRuntime) return 'key_lost';
     try {
       await Promise.all(response.homes.map(({ id }) => userRuntime.cache.refreshRuleSet(id)));
@@ -156,7 +158,8 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
     if (!discardUnsent && (await services.listUnsent()).length > 0) return false;
 
     await services.deleteAllServices();
-    if (await dependencies.network.isOnline()) await flushAccessLog(userRuntime);
+    userRuntime.worker.stop();
+    await flushAccessLog(userRuntime).catch(reportError);
     userRuntime.stop();
     await deleteAllOfficeData(database);
     await session.deleteTokens();

@@ -78,7 +78,7 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
   });
 
   async function checkConnection(): Promise<void> {
-    connectionStore.setState({ isOnline: await network.isOnline() });
+    connectionStore.setState({ isOnline: await network.isOnline().catch(() => true) });
   }
 
   const whenStarted = Promise.all([

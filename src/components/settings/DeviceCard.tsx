@@ -1,22 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { getDatabaseName } from '@/auth/userDatabases';
 import { useFormatters } from '@/i18n/useFormatters';
 import {
   useCurrentHome,
   useDependencies,
   useRuleSet,
+  useSession,
   useUserRuntime,
 } from '@/startup/runtimeHooks';
 import { useNow } from '@/startup/useNow';
 import { Card } from '../Card';
 import { useSendQueue } from '../queue/useSendQueue';
 import { Row } from '../Row';
-import { useDeviceStatus } from './useDeviceStatus';
+import { useAsyncValue } from '../useAsyncValue';
+import { NotificationsRow } from './NotificationsRow';
 
 export function DeviceCard(): ReactNode {
   const { t } = useTranslation();
-  const { notifier, systemLinks } = useDependencies();
+  const { sqlDriver } = useDependencies();
   const homeId = useCurrentHome().id;
   const { formatByteSize, formatDayAndTime } = useFormatters(useRuleSet(homeId).timeZone);
   const now = useNow();
@@ -25,13 +28,10 @@ export function DeviceCard(): ReactNode {
     ({ schedules }) => schedules[homeId]?.fetchedAt,
   );
   const unsentCount = useSendQueue(({ services, drafts }) => services.length + drafts.length);
-  const { value: device, reload } = useDeviceStatus();
-
-  async function changeNotificationPermission(): Promise<void> {
-    if (device?.notificationStatus === 'askable') await notifier.permission.request();
-    else await systemLinks.openAppSettings();
-    reload();
-  }
+  const databaseName = getDatabaseName(useSession().user.id);
+  const storage = useAsyncValue(
+    useCallback(() => sqlDriver.getDatabaseSizeBytes(databaseName), [sqlDriver, databaseName]),
+  );
 
   return (
     <Card>
@@ -43,20 +43,14 @@ export function DeviceCard(): ReactNode {
       <Row
         icon="archive-outline"
         title={t('settings.storage')}
-        value={device && formatByteSize(device.storageBytes)}
+        value={storage.status === 'loaded' ? formatByteSize(storage.value) : undefined}
       />
       <Row
         icon="paper-plane-outline"
         title={t('settings.unsent')}
         value={unsentCount ? t('shell.serviceCount', { count: unsentCount }) : t('settings.none')}
       />
-      <Row
-        hasChevron
-        icon="notifications-outline"
-        title={t('settings.notifications')}
-        value={device && t(`settings.notificationStatus.${device.notificationStatus}`)}
-        onPress={changeNotificationPermission}
-      />
+      <NotificationsRow />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,6 +19,7 @@ import { SignOutCard } from './SignOutCard';
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
+  const isFocused = useIsFocused();
   const hasSeveralHomes = useHomes().length > 1;
   const columnStyle = [styles.column, isWide && styles.wideColumn];
 
@@ -36,7 +38,8 @@ export function SettingsScreen(): ReactNode {
         <View style={isWide ? styles.columns : styles.column}>
           <View style={columnStyle}>
             <SectionLabel>{t('settings.thisDevice')}</SectionLabel>
-            <DeviceCard />
+            {/* A tab stays mounted, so the key makes each visit read the device again. */}
+            <DeviceCard key={String(isFocused)} />
           </View>
           <View style={columnStyle}>
             <SectionLabel>{t('settings.appearance')}</SectionLabel>

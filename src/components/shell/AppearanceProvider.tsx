@@ -1,12 +1,25 @@
+import { DefaultTheme, ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '@/startup/runtimeHooks';
-import { ThemeProvider, useThemeName } from '@/theme';
+import { ThemeProvider, usePalette, useThemeName } from '@/theme';
 
-function ThemedStatusBar(): ReactNode {
-  return <StatusBar style={useThemeName() === 'dark' ? 'light' : 'dark'} />;
+/** Themes the status bar, and the background that shows during a screen transition. */
+function NativeAppearance({ children }: { children: ReactNode }): ReactNode {
+  const isDark = useThemeName() === 'dark';
+  const { background } = usePalette();
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
+    [background, isDark],
+  );
+  return (
+    <NavigationThemeProvider value={navigationTheme}>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {children}
+    </NavigationThemeProvider>
+  );
 }
 
 /** Applies the user's language and theme. */
@@ -18,8 +31,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <I18nextProvider i18n={i18n}>
       <ThemeProvider preference={theme}>
-        <ThemedStatusBar />
-        {children}
+        <NativeAppearance>{children}</NativeAppearance>
       </ThemeProvider>
     </I18nextProvider>
   );

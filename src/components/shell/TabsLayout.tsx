@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { NotificationKind } from '@/device/notifier';
 import { useDependencies } from '@/startup/runtimeHooks';
-import { usePalette } from '@/theme';
+import { spacing } from '@/theme';
 import { BottomTabs } from './BottomTabs';
 import { returnToTabs, type TabPath } from './returnToTabs';
 import { SideTabs } from './SideTabs';
@@ -20,7 +20,6 @@ const notificationPaths: Record<NotificationKind, TabPath> = {
 
 export function TabsLayout(): ReactNode {
   const { notifier } = useDependencies();
-  const { background } = usePalette();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const hasSideTabs = useWindowDimensions().width >= MIN_SIDE_TABS_WIDTH;
   const screenOptions = useMemo(
@@ -28,9 +27,12 @@ export function TabsLayout(): ReactNode {
       ({
         headerShown: false,
         tabBarPosition: hasSideTabs ? 'left' : 'bottom',
-        sceneStyle: { backgroundColor: background, paddingBottom: hasSideTabs ? bottomInset : 0 },
+        sceneStyle: hasSideTabs && {
+          paddingTop: spacing.sm,
+          paddingBottom: Math.max(bottomInset, spacing.sm),
+        },
       }) as const,
-    [background, bottomInset, hasSideTabs],
+    [bottomInset, hasSideTabs],
   );
 
   useEffect(

@@ -1,19 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/startup/runtimeHooks';
-import { useConfirm } from '../dialog/useConfirm';
+import { useAlert } from '../dialog/useAlert';
 
 /** Returns a `catch` handler that reports a failed write to the device and tells the user. */
 export function useFailureDialog(operation: string): (error: unknown) => void {
   const { t } = useTranslation();
   const { crashReporter } = useDependencies();
-  const confirm = useConfirm();
+  const showAlert = useAlert();
   return (error) => {
     crashReporter.reportError(error, operation);
-    void confirm({
-      title: t('shell.writeFailure.title'),
-      message: t('shell.writeFailure.message'),
-      confirmLabel: t('common.close'),
-      cancelLabel: null,
-    });
+    void showAlert(t('shell.writeFailure.title'), t('shell.writeFailure.message'));
   };
 }

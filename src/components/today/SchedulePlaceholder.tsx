@@ -5,13 +5,13 @@ import { LoadingState } from '../LoadingState';
 import { useNewServiceAction } from '../services/useNewServiceAction';
 import type { ScheduleView } from './useSchedule';
 
-/** Says why Today lists nothing. An outdated cache is never presented as an empty week. */
+/** Says why Today lists nothing. */
 export function SchedulePlaceholder({ schedule }: { schedule: ScheduleView }): ReactNode {
   const { t } = useTranslation();
   const newServiceAction = useNewServiceAction();
-  const { fetchedAt, firstUncoveredDate, connection, refreshSchedule } = schedule;
+  const { fetchedAt, connection, refreshSchedule } = schedule;
 
-  if (fetchedAt && !firstUncoveredDate) {
+  if (fetchedAt) {
     return (
       <EmptyState icon="calendar-outline" title={t('today.empty')} action={newServiceAction} />
     );

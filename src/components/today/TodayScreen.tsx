@@ -53,7 +53,7 @@ export function TodayScreen(): ReactNode {
         )}
         ListEmptyComponent={<SchedulePlaceholder schedule={schedule} />}
         ListFooterComponent={
-          firstUncoveredDate && days.length > 0 ? (
+          firstUncoveredDate ? (
             <AppText variant="caption" color="textMuted" align="center" style={styles.footer}>
               {t('today.uncoveredDays', { date: formatLongDate(firstUncoveredDate) })}
             </AppText>

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { getScheduleWindow, groupScheduleByDay, type ScheduleDay } from '@/cache/scheduleWindow';
 import { addCalendarDays } from '@/shared/time/calendarDate';
@@ -32,6 +32,12 @@ export function useSchedule(): ScheduleView {
     [schedule, now, timeZone],
   );
   const onlineState = failedHomeIds.includes(home.id) ? 'unreachable' : 'online';
+  const firstUncoveredDate =
+    schedule && schedule.lastDate < to ? addCalendarDays(schedule.lastDate, 1) : null;
+
+  useEffect(() => {
+    if (firstUncoveredDate && isOnline) void refreshCache();
+  }, [firstUncoveredDate, isOnline, refreshCache]);
 
   return {
     now,
@@ -39,8 +45,7 @@ export function useSchedule(): ScheduleView {
     timeZone,
     days,
     fetchedAt: schedule?.fetchedAt ?? null,
-    firstUncoveredDate:
-      schedule && schedule.lastDate < to ? addCalendarDays(schedule.lastDate, 1) : null,
+    firstUncoveredDate,
     connection: isOnline ? onlineState : 'offline',
     refreshSchedule: refreshCache,
   };
