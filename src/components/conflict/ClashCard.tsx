@@ -17,6 +17,7 @@ interface ClashCardProps {
 }
 
 const sides: MergeSide[] = ['local', 'office'];
+const monoKinds: Difference['kind'][] = ['code', 'phone', 'date', 'dateTime'];
 
 export function ClashCard({ clash, choice, onChoose }: ClashCardProps): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +48,7 @@ export function ClashCard({ clash, choice, onChoose }: ClashCardProps): ReactNod
           <AppText variant="caption" color={isChosen ? 'accent' : 'textMuted'}>
             {sideName}
           </AppText>
-          <AppText>{value}</AppText>
+          <AppText variant={monoKinds.includes(clash.kind) ? 'mono' : 'body'}>{value}</AppText>
         </View>
       </Touchable>
     );

@@ -9,6 +9,7 @@ import { Notice } from '@/components/Notice';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SectionLabel } from '@/components/SectionLabel';
+import { useLanguage } from '@/i18n/useLanguage';
 import type { MergeChoices } from '@/intake/merge/difference';
 import type { Conflict } from '@/intake/merge/loadConflict';
 import { mergeDraft } from '@/intake/merge/mergeDraft';
@@ -19,6 +20,7 @@ import { KeptChanges } from './KeptChanges';
 export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode {
   const { service, draft, officeCopy } = conflict;
   const { t } = useTranslation();
+  const language = useLanguage();
   const { services } = useUserRuntime();
   const { crashReporter } = useDependencies();
   const ruleSet = useRuleSet(service.homeId);
@@ -26,7 +28,13 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
   const { draft: mergedDraft, differences } = mergeDraft(
-    { draft, baseContent: service.baseContent, officeContent: officeCopy.content, ruleSet },
+    {
+      draft,
+      baseContent: service.baseContent,
+      officeContent: officeCopy.content,
+      ruleSet,
+      language,
+    },
     choices,
   );
   const clashes = differences.filter(({ changedBy }) => changedBy === 'both');

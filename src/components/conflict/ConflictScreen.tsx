@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
 import type { IconName } from '@/components/Icon';
 import { LoadingState } from '@/components/LoadingState';
+import { useSendQueue } from '@/components/queue/useSendQueue';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StatusBadge } from '@/components/StatusBadge';
@@ -31,7 +32,9 @@ export function ConflictScreen({ localId }: { localId: string }): ReactNode {
     useCallback(() => loadConflict(localId, runtime), [localId, runtime]),
   );
   const result: LoadResult = value ?? { kind: 'failed' };
-  const service = result.kind === 'available' ? result.conflict.service : null;
+  const service = useSendQueue(({ services, drafts }) =>
+    [...services, ...drafts].find((item) => item.localId === localId),
+  );
   useOnReconnect(result.kind === 'offline' ? reload : null);
 
   function renderContent(): ReactNode {

@@ -26,7 +26,13 @@ export function QueueCardFooter({ service }: { service: ServiceRecord }): ReactN
           {t('queue.reference', { reference: getServiceReference(service) })}
         </AppText>
       </View>
-      {canReopen(service) && <ReopenButton localId={service.localId} />}
+      {canReopen(service) ? (
+        <ReopenButton localId={service.localId} />
+      ) : (
+        <AppText variant="caption" color="textMuted" align="right" style={styles.lockNote}>
+          {t('queue.reopen.unavailable')}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -35,9 +41,11 @@ const styles = StyleSheet.create({
   footer: {
     flexDirection: 'row',
     alignItems: 'center',
+    columnGap: spacing.sm,
     minHeight: MIN_TOUCH_SIZE,
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
   texts: { flex: 1, gap: 2, paddingVertical: spacing.sm },
+  lockNote: { maxWidth: '52%', paddingVertical: spacing.sm, paddingRight: spacing.md },
 });

@@ -11,6 +11,7 @@ export const queue = {
   reopen: {
     label: 'Reopen',
     hint: 'Takes this service back to a draft',
+    unavailable: 'Locked until confirmed',
     tooLateTitle: 'Already on its way',
     tooLateMessage: 'The office may have this service by now. You can edit it once it is sent.',
     failedTitle: "Couldn't reopen",

@@ -13,6 +13,7 @@ export const queue: typeof en = {
   reopen: {
     label: 'Riapri',
     hint: 'Riporta il servizio in bozza',
+    unavailable: 'In attesa di conferma',
     tooLateTitle: 'Invio già partito',
     tooLateMessage:
       "L'ufficio potrebbe aver già ricevuto il servizio. Potrai modificarlo appena risulta inviato.",

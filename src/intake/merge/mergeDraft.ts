@@ -1,8 +1,10 @@
 import { mapValues, pick } from 'es-toolkit/object';
 import { createDraftFromContent } from '@/intake/draft/createDraft';
 import { normalizeDraft } from '@/intake/draft/normalizeDraft';
+import { getProcedureLabel } from '@/intake/form/checklist';
 import { createEmptyContent } from '@/shared/model/emptyContent';
 import { fieldKinds, isFieldExcluded, isFieldPath } from '@/shared/model/fields';
+import type { Language } from '@/shared/model/primitives';
 import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
 import type { RuleSet } from '@/shared/rules/ruleSet';
@@ -18,15 +20,17 @@ import { mergeFamilyMembers } from './mergeFamilyMembers';
 import { mergePhoto, mergeSignatures } from './mergeMedia';
 import { mergeProcedures } from './mergeProcedures';
 
-export interface MergeInput {
+interface MergeInput {
   draft: ServiceDraft;
   /** Null for a new service that the office turns out to hold already. */
   baseContent: ServiceContent | null;
   officeContent: ServiceContent;
   ruleSet: RuleSet;
+  /** The language in which `differences` name a procedure; the documents' by default. */
+  language?: Language;
 }
 
-export interface MergeResult {
+interface MergeResult {
   draft: ServiceDraft;
   differences: Difference[];
 }
@@ -42,7 +46,7 @@ function mergeFields(drafts: Versions<ServiceDraft>, { mergeValue }: ValueMerger
 
 /** "Reload and re-apply": the office's version with the changes of `draft` applied to it. */
 export function mergeDraft(
-  { draft, baseContent, officeContent, ruleSet }: MergeInput,
+  { draft, baseContent, officeContent, ruleSet, language = ruleSet.language }: MergeInput,
   choices: MergeChoices = {},
 ): MergeResult {
   // Normalising first makes "14.3.1931" equal to "14/03/1931". Text that cannot be parsed stays as
@@ -58,7 +62,9 @@ export function mergeDraft(
   const merger = createValueMerger(choices);
   const fields = mergeFields(drafts, merger);
   const photo = mergePhoto(drafts, merger);
-  const procedures = mergeProcedures(drafts, merger);
+  const procedures = mergeProcedures(drafts, merger, (procedure) =>
+    getProcedureLabel(procedure, ruleSet, language),
+  );
   const familyMembers = mergeFamilyMembers(drafts, merger);
   const signatures = mergeSignatures(drafts, familyMembers, merger);
   const mergedDraft = { fields, photo, procedures, familyMembers, signatures };

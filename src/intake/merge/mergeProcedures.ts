@@ -8,11 +8,13 @@ import type { ValueMerger, Versions } from './difference';
 export function mergeProcedures(
   drafts: Versions<ServiceDraft>,
   { mergeValue }: ValueMerger,
+  getLabel: (procedure: Procedure) => string,
 ): Procedure[] {
   const procedures = [...drafts.office.procedures, ...drafts.local.procedures];
 
   return uniqBy(procedures, ({ code }) => code).map((procedure) => {
-    const { code, label: subject } = procedure;
+    const { code } = procedure;
+    const subject = getLabel(procedure);
     const versions = mapValues(drafts, (draft) =>
       draft.procedures.find((item) => item.code === code),
     );
