@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useId } from 'react';
 import { Modal } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme';
 import { useDialogStore } from './dialog/dialogContext';
@@ -22,7 +21,6 @@ export function ModalFrame({
   children,
 }: ModalFrameProps): ReactNode {
   const colors = usePalette();
-  const isMotionReduced = useReducedMotion();
   const dialogStore = useDialogStore();
   const modalId = useId();
 
@@ -39,7 +37,8 @@ export function ModalFrame({
     <Modal
       transparent={transparent}
       backdropColor={colors.background}
-      animationType={isMotionReduced ? 'none' : 'fade'}
+      // A fade is the transition that the system itself uses under Reduce Motion.
+      animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}

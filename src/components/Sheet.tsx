@@ -6,13 +6,14 @@ import {
 } from '@gorhom/bottom-sheet';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, durationsMs, radii, spacing } from '@/theme';
+import { durationsMs, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { useConfirm } from './dialog/useConfirm';
 import { IconButton } from './IconButton';
+import { SheetBackground, SheetHandle } from './sheetParts';
 import { useAndroidBack } from './useAndroidBack';
 
 const MAX_SHEET_WIDTH = 560;
@@ -43,7 +44,6 @@ function PresentedSheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const confirm = useConfirm();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -92,14 +92,15 @@ function PresentedSheet({
       accessible={false}
       animationConfigs={animationConfigs}
       backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      overDragResistanceFactor={0}
       // Only the handle drags the sheet, so no gesture competes with the controls inside it.
       enableContentPanningGesture={false}
       enablePanDownToClose={!hasUnsavedChanges}
       // Also called after the closing animation of a sheet that is already unmounted.
       onDismiss={() => sheetRef.current && onClose()}
       style={{ marginHorizontal: Math.max(0, (window.width - MAX_SHEET_WIDTH) / 2) }}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
     >
       <BottomSheetView>
         <View
@@ -130,14 +131,7 @@ function PresentedSheet({
   );
 }
 
-const useStyles = createStyles((colors) => ({
-  background: {
-    borderRadius: 0,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.surface,
-  },
-  handle: { width: 36, backgroundColor: colors.inputBorder },
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -147,4 +141,4 @@ const useStyles = createStyles((colors) => ({
   title: { flex: 1 },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
   footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
-}));
+});

@@ -39,5 +39,10 @@ const styles = StyleSheet.create({
     paddingRight: spacing.lg,
   },
   title: { flex: 1, marginRight: spacing.sm },
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
 });

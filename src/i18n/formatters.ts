@@ -14,6 +14,8 @@ type Instant = Date | string | number;
 export interface Formatters {
   /** "14 March 1931" */
   formatLongDate(date: string): string;
+  /** "14 Mar", with a no-break space */
+  formatDayAndMonth(date: string): string;
   /** "Friday 8 January" */
   formatWeekdayDate(date: string): string;
   /** "Yesterday", "Today", "Tomorrow" or "Monday 11 January" */
@@ -83,6 +85,8 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
 
     formatShortDay: (date, currentDate) =>
       findDayName(countDaysBetween(currentDate, date)) ?? upperFirst(formatDate(date, 'EEE d')),
+
+    formatDayAndMonth: (date) => formatDate(date, 'd\u00A0MMM'),
 
     formatTime: (instant) => toWallTime(instant, timeZone).time,
 

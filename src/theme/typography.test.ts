@@ -9,7 +9,7 @@ it.each(['Nicolò D’Angelo', 'Ștefan Popescu', 'Олена Коваль', 'Ng
 );
 
 it.each(['王小明', 'محمد علي', 'Signature of ਸਿੰਘ'])('uses the system font for %s', (text) => {
-  expect(getTextStyle('body', text).fontFamily).toBeUndefined();
+  expect(getTextStyle('body', text).fontFamily).toBe('System');
 });
 
 it('keeps the size and the weight of a variant in the system font', () => {

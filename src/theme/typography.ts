@@ -9,6 +9,7 @@ const variantStyles = {
   title: { fontFamily: 'Inter_700Bold', fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   heading: { fontFamily: 'Inter_600SemiBold', fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
   lead: { fontFamily: 'Inter_400Regular', fontSize: 19, lineHeight: 28 },
+  leadStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 19, lineHeight: 28 },
   body: { fontFamily: 'Inter_400Regular', fontSize: 16, lineHeight: 22 },
   bodyStrong: { fontFamily: 'Inter_600SemiBold', fontSize: 16, lineHeight: 22 },
   label: { fontFamily: 'Inter_500Medium', fontSize: 14, lineHeight: 19 },
@@ -46,6 +47,6 @@ const UNBUNDLED_SCRIPT_PATTERN = /[^\u0000-\u052F\u1E00-\u20CF]/;
 export function getTextStyle(variant: TextVariant, text = ''): TextStyle {
   const style = variantStyles[variant];
   if (!UNBUNDLED_SCRIPT_PATTERN.test(text)) return style;
-  const { fontFamily, ...metrics } = style;
-  return { ...metrics, fontWeight: fontWeights[fontFamily] };
+  // Named and not left out, or a nested text would inherit the bundled font.
+  return { ...style, fontFamily: 'System', fontWeight: fontWeights[style.fontFamily] };
 }

@@ -25,9 +25,9 @@ export function OfficeCopyView(props: DetailHeaderProps): ReactNode {
           <StepReview step="funeral" {...review} />
           <StepReview step="principal" {...review} />
           <StepReview step="deceased" {...review} />
-          <StepReview step="death" {...review} />
         </View>
         <View style={columnStyle}>
+          <StepReview step="death" {...review} />
           <ProceduresReview {...review} />
           <FamilyReview {...review} />
           <SignaturesReview {...review} />

@@ -19,15 +19,16 @@ interface PadHeaderProps {
 }
 
 export function PadHeader({ signer, inkStore, t, onClose }: PadHeaderProps): ReactNode {
-  const { isTablet } = useLayout();
+  const { isTablet, isCompact } = useLayout();
   const isRotated = useStore(inkStore, (ink) => ink.isRotated);
+  const phoneNameVariant = isCompact ? 'bodyStrong' : 'heading';
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
         <AppText variant="eyebrow">
           {t(signer.type === 'principal' ? 'steps.principal' : 'signature.familyMember')}
         </AppText>
-        <AppText role="heading" variant={isTablet ? 'title' : 'heading'} numberOfLines={2}>
+        <AppText role="heading" variant={isTablet ? 'title' : phoneNameVariant} numberOfLines={3}>
           {signer.name}
         </AppText>
       </View>

@@ -1,6 +1,6 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { InkStore } from '@/intake/signature/inkStore';
@@ -38,28 +38,28 @@ export function SignatureCanvas({
   );
 
   return (
-    <View style={styles.frame}>
-      <View style={styles.caption}>
-        <ThemeProvider preference="light">{children}</ThemeProvider>
+    <GestureDetector gesture={panGesture}>
+      <View
+        accessible
+        collapsable={false}
+        onLayout={({ nativeEvent: { layout } }) =>
+          resizeCanvas({ width: layout.width, height: layout.height })
+        }
+        style={styles.frame}
+        {...accessibilityProps}
+      >
+        <View style={[styles.drawing, isRotated && rotatedStyle]}>
+          <View style={styles.caption}>
+            <ThemeProvider preference="light">{children}</ThemeProvider>
+          </View>
+          <Canvas style={styles.canvas}>
+            {strokes.map((stroke, index) => (
+              <InkPath key={index} stroke={stroke} />
+            ))}
+          </Canvas>
+        </View>
       </View>
-      <Canvas style={styles.canvas}>
-        {strokes.map((stroke, index) => (
-          <InkPath key={index} stroke={stroke} />
-        ))}
-      </Canvas>
-      {/* Undoes the pad's rotation, so that touch positions never depend on a view transform. */}
-      <GestureDetector gesture={panGesture}>
-        <View
-          accessible
-          collapsable={false}
-          onLayout={({ nativeEvent: { layout } }) =>
-            resizeCanvas({ width: layout.width, height: layout.height })
-          }
-          style={[StyleSheet.absoluteFill, isRotated && rotatedStyle]}
-          {...accessibilityProps}
-        />
-      </GestureDetector>
-    </View>
+    </GestureDetector>
   );
 }
 
@@ -72,6 +72,7 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.card,
     backgroundColor: signatureColors.background,
   },
+  drawing: { flex: 1, pointerEvents: 'none' },
   canvas: { flex: 1 },
   caption: {
     position: 'absolute',

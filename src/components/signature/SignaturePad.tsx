@@ -1,6 +1,7 @@
+import { delay } from 'es-toolkit/promise';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { createFormatters } from '@/i18n/formatters';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -11,16 +12,19 @@ import type { Signer } from '@/shared/rules/signers';
 import { buildPrivacyNotice, buildStatement } from '@/shared/rules/statements';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { useNow } from '@/startup/useNow';
-import { spacing, useLayout } from '@/theme';
-import { AppText } from '../AppText';
+import { spacing } from '@/theme';
 import { Button } from '../Button';
 import { useConfirm } from '../dialog/useConfirm';
 import { FieldMessage } from '../FieldMessage';
 import { ModalFrame } from '../ModalFrame';
 import { PadHeader } from './PadHeader';
 import { PadLayout } from './PadLayout';
+import { PadText } from './PadText';
 import { SignatureCanvas } from './SignatureCanvas';
 import { useSignatureInk } from './useSignatureInk';
+
+/** Send lies under Confirm, so the pad stays until the second tap of a double tap has landed. */
+const CLOSE_DELAY_MS = 300;
 
 interface SignaturePadProps {
   signer: Signer;
@@ -35,7 +39,6 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
   const { screenOrientation, playLightHaptic } = dependencies;
   const confirm = useConfirm();
   const now = useNow();
-  const { isTablet } = useLayout();
   // The whole pad is in the signer's language, which need not be the app's.
   const [language, setLanguage] = useState(useLanguage());
   const t = useTranslation().i18n.getFixedT(language);
@@ -55,6 +58,7 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
   async function handleConfirm(): Promise<void> {
     if (!(await confirmInk())) return;
     playLightHaptic();
+    await delay(CLOSE_DELAY_MS);
     onClose();
   }
 
@@ -73,45 +77,41 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
   }
 
   const timestamp = createFormatters(t, language, ruleSet.timeZone).formatDateTime(now);
-  const signingArea = (
+  const caption = failure
+    ? t(`signature.${failure}`)
+    : `${t('signature.signAboveLine')} · ${timestamp}`;
+  const canvas = (
+    <SignatureCanvas
+      inkStore={inkStore}
+      accessibilityLabel={t('signature.canvas')}
+      accessibilityHint={caption}
+    >
+      <FieldMessage tone={failure ? 'error' : 'hint'} text={caption} />
+    </SignatureCanvas>
+  );
+  const buttons = (
     <>
-      <SignatureCanvas
-        inkStore={inkStore}
-        accessibilityLabel={t('signature.canvas')}
-        accessibilityHint={t('signature.canvasHint')}
-      >
-        {failure ? (
-          <FieldMessage tone="error" text={t(`signature.${failure}`)} />
-        ) : (
-          <FieldMessage tone="hint" text={`${t('signature.signAboveLine')} · ${timestamp}`} />
-        )}
-      </SignatureCanvas>
-      <View style={styles.buttons}>
-        <Button
-          variant="neutral"
-          label={t('signature.clear')}
-          onPress={inkStore.getState().clearStrokes}
-          style={styles.clearButton}
-        />
-        <Button label={t('common.confirm')} onPress={handleConfirm} style={styles.confirmButton} />
-      </View>
+      <Button
+        variant="neutral"
+        label={t('signature.clear')}
+        onPress={inkStore.getState().clearStrokes}
+        style={styles.clearButton}
+      />
+      <Button label={t('common.confirm')} onPress={handleConfirm} style={styles.confirmButton} />
     </>
   );
 
   return (
     <ModalFrame transparent onRequestClose={handleClose}>
-      <PadLayout isRotated={isRotated} signingArea={isNoticeShown ? null : signingArea}>
+      <PadLayout isRotated={isRotated} canvas={!isNoticeShown && canvas} buttons={buttons}>
         <PadHeader signer={signer} inkStore={inkStore} t={t} onClose={handleClose} />
-        <ScrollView key={String(isNoticeShown)} persistentScrollbar style={styles.text}>
-          {isNoticeShown && (
-            <AppText role="heading" variant="bodyStrong" style={styles.noticeTitle}>
-              {t('signature.privacyNotice')}
-            </AppText>
-          )}
-          <AppText variant={isTablet ? 'lead' : 'body'} accessibilityLanguage={language}>
-            {isNoticeShown ? buildPrivacyNotice(ruleSet, language) : statement.statement}
-          </AppText>
-        </ScrollView>
+        {isNoticeShown && (
+          <PadText
+            title={t('signature.privacyNotice')}
+            text={buildPrivacyNotice(ruleSet, language)}
+          />
+        )}
+        {!isNoticeShown && <PadText text={statement.statement} emphasis={signer.facts.deceased} />}
         <View style={styles.links}>
           <Button
             variant="text"
@@ -132,10 +132,7 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
 }
 
 const styles = StyleSheet.create({
-  text: { marginTop: spacing.md },
-  noticeTitle: { marginBottom: spacing.sm },
   links: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
-  buttons: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
   clearButton: { flexGrow: 1, flexShrink: 1, maxWidth: 200 },
   confirmButton: { flexGrow: 4, flexShrink: 1, maxWidth: 320 },
 });

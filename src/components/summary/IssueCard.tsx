@@ -1,8 +1,10 @@
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFieldLocation } from '@/i18n/fieldLocation';
 import { getMessageStep } from '@/intake/form/stepProgress';
 import type { ValidationError } from '@/shared/model/validationError';
+import { listSigners } from '@/shared/rules/signers';
 import { Card } from '../Card';
 import type { IconName } from '../Icon';
 import { Row } from '../Row';
@@ -22,6 +24,7 @@ export function IssueCard({ tone, errors, ...header }: IssueCardProps): ReactNod
   const { t } = useTranslation();
   const content = useDraft((state) => state.evaluation.content);
   const { openField } = useDraftActions();
+  const signers = listSigners(content);
 
   if (errors.length === 0) return null;
   return (
@@ -32,11 +35,13 @@ export function IssueCard({ tone, errors, ...header }: IssueCardProps): ReactNod
         const hasControl =
           getMessageStep(content, error.field) !== 'summary' ||
           SUMMARY_FIELD_PATTERN.test(error.field);
+        const person = signers.find(({ id }) => id === error.field.split('.')[1]);
+        const location = compact([formatFieldLocation(t, error), person?.name]).join(' · ');
         const hasLocation = hasControl || error.step !== 'summary';
         return (
           <Row
             key={index}
-            overline={hasLocation ? formatFieldLocation(t, error) : undefined}
+            overline={hasLocation ? location : undefined}
             title={error.message}
             hasChevron={hasControl}
             onPress={hasControl ? () => openField(error.field) : undefined}

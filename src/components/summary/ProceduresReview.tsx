@@ -25,30 +25,28 @@ export function ProceduresReview({ content, ruleSet, onEdit }: ReviewProps): Rea
       ? t('summary.noProcedures')
       : t('summary.proceduresDone', { doneCount, totalCount });
 
-  return (
-    <ReviewCard step="procedures" headline={headline} onEdit={onEdit}>
-      {content.procedures.filter(isProcedureRelevant).map((procedure) => {
-        const { code, state, note } = procedure;
-        const color = state === 'done' ? 'success' : 'textMuted';
-        return (
-          <View key={code} accessible style={styles.row}>
-            <Icon name={stateIcons[state]} color={color} size={18} />
-            <View style={styles.texts}>
-              <AppText variant="caption">{getProcedureLabel(procedure, ruleSet, language)}</AppText>
-              {note ? (
-                <AppText variant="caption" color="textMuted">
-                  {note}
-                </AppText>
-              ) : null}
-            </View>
-            <AppText variant="caption" color={color}>
-              {optionLabels[language].procedureState[state]}
+  const rows = content.procedures.filter(isProcedureRelevant).map((procedure) => {
+    const { code, state, note } = procedure;
+    const color = state === 'done' ? 'success' : 'textMuted';
+    return (
+      <View key={code} accessible style={styles.row}>
+        <Icon name={stateIcons[state]} color={color} size={18} />
+        <View style={styles.texts}>
+          <AppText variant="caption">{getProcedureLabel(procedure, ruleSet, language)}</AppText>
+          {note ? (
+            <AppText variant="caption" color="textMuted">
+              {note}
             </AppText>
-          </View>
-        );
-      })}
-    </ReviewCard>
-  );
+          ) : null}
+        </View>
+        <AppText variant="caption" color={color}>
+          {optionLabels[language].procedureState[state]}
+        </AppText>
+      </View>
+    );
+  });
+
+  return <ReviewCard step="procedures" headline={headline} onEdit={onEdit} rowGroups={[rows]} />;
 }
 
 const styles = StyleSheet.create({

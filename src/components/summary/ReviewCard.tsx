@@ -25,7 +25,8 @@ interface ReviewCardProps extends Pick<ReviewProps, 'onEdit'> {
   photo?: ReactNode;
   /** Shown in place of "Edit" in a read-only review. */
   readOnlyAction?: ReactNode;
-  children: ReactNode[];
+  /** Rows, in groups that hairlines divide. An empty group is left out. */
+  rowGroups: ReactNode[][];
 }
 
 export function ReviewCard({
@@ -34,7 +35,7 @@ export function ReviewCard({
   photo,
   readOnlyAction,
   onEdit,
-  children,
+  rowGroups,
 }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   const stepName = t(`steps.${step}`);
@@ -60,7 +61,14 @@ export function ReviewCard({
           readOnlyAction
         )}
       </View>
-      {children.length > 0 && <View style={styles.entries}>{children}</View>}
+      {rowGroups.map(
+        (rows, index) =>
+          rows.length > 0 && (
+            <View key={index} style={styles.rows}>
+              {rows}
+            </View>
+          ),
+      )}
     </Card>
   );
 }
@@ -75,5 +83,5 @@ const styles = StyleSheet.create({
   },
   titles: { flex: 1, gap: spacing.xs },
   editButton: { position: 'absolute', top: 0, right: 0, paddingHorizontal: spacing.lg },
-  entries: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  rows: { gap: 10, paddingHorizontal: spacing.lg, paddingVertical: 14 },
 });

@@ -1,24 +1,51 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
 import { isBlockingIssue } from '@/shared/rules/issue';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
+import { spacing } from '@/theme';
+import { Button } from '../Button';
 import { FieldMessage } from '../FieldMessage';
-import { useDraft } from '../wizard/draftContext';
+import { useDraft, useDraftActions } from '../wizard/draftContext';
 import { listErrorsToFix } from './draftIssues';
 
-/** Returns why Send is disabled, or null when it is enabled. */
-export function useSendBlocker(): string | null {
+/** Says why Send is disabled, and opens the first error or, when there is none, the pad. */
+export function SendBlocker(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const { openField } = useDraftActions();
   const issues = useDraft((state) => state.evaluation.issues);
-  const errorCount = listErrorsToFix(issues).length;
-  if (errorCount > 0) return t('summary.sendBlockedByErrors', { count: errorCount });
-  const blockingIssue = issues.find(isBlockingIssue);
-  return blockingIssue ? formatIssueMessage(blockingIssue, language) : null;
+  const errors = listErrorsToFix(issues);
+  const firstIssue = errors[0] ?? issues.find(isBlockingIssue);
+
+  if (!firstIssue) return null;
+  const reason =
+    errors.length > 0
+      ? t('summary.sendBlockedByErrors', { count: errors.length })
+      : formatIssueMessage(firstIssue, language);
+  return (
+    <View style={styles.row}>
+      <View style={styles.reason}>
+        <FieldMessage tone="hint" icon="information-circle-outline" text={reason} />
+      </View>
+      <Button
+        variant="text"
+        label={t(errors.length > 0 ? 'summary.fixNow' : 'summary.signNow')}
+        onPress={() => openField(firstIssue.field)}
+      />
+    </View>
+  );
 }
 
-export function SendBlocker(): ReactNode {
-  const reason = useSendBlocker();
-  return reason && <FieldMessage tone="hint" icon="information-circle-outline" text={reason} />;
-}
+const styles = StyleSheet.create({
+  // The button's touch area extends into the footer's padding.
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginTop: -spacing.md,
+    marginBottom: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+  reason: { flex: 1 },
+});

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isBlockingIssue } from '@/shared/rules/issue';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { Button } from '../Button';
 import { useAlert } from '../dialog/useAlert';
 import { returnToTabs } from '../shell/returnToTabs';
-import { useDraftActions } from '../wizard/draftContext';
-import { useSendBlocker } from './SendBlocker';
+import { useDraft, useDraftActions } from '../wizard/draftContext';
 
 export function SendButton(): ReactNode {
   const { t } = useTranslation();
   const { playLightHaptic } = useDependencies();
   const { send } = useDraftActions();
   const showAlert = useAlert();
-  const blocker = useSendBlocker();
+  const isBlocked = useDraft((state) => state.evaluation.issues.some(isBlockingIssue));
 
   async function handleSend(): Promise<void> {
     if (!(await send()))
@@ -26,8 +26,7 @@ export function SendButton(): ReactNode {
     <Button
       icon="paper-plane-outline"
       label={t('summary.send')}
-      disabled={blocker !== null}
-      accessibilityHint={blocker ?? undefined}
+      disabled={isBlocked}
       onPress={handleSend}
       style={styles.button}
     />

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
+import type { Signature, StatementFacts } from '@/shared/model/signature';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
-import { hasCurrentSignature, type Signer } from '@/shared/rules/signers';
-import { formatNumericDate } from '@/shared/time/calendarDate';
+import {
+  hasCurrentSignature,
+  hasSignedCremationParagraph,
+  type Signer,
+} from '@/shared/rules/signers';
 import { toWallTime } from '@/shared/time/zonedTime';
 import { useNow } from '@/startup/useNow';
-import type { ColorName } from '@/theme';
 import { Button } from '../Button';
 import { Row } from '../Row';
 import { Touchable } from '../Touchable';
@@ -22,77 +26,95 @@ interface SignatureSlotProps {
   onSign?: () => void;
 }
 
-function useSlotStatus({ signer, timeZone, onSign }: SignatureSlotProps): {
-  subtitle: string;
-  subtitleColor: ColorName;
-} {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const now = useNow();
-  const getRelationshipLabel = useRelationshipLabel();
-  const isPrincipal = signer.type === 'principal';
-  const role = isPrincipal ? t('steps.principal') : getRelationshipLabel(signer.relationship);
+/** A signature from before the office chose cremation is current, but lacks that paragraph. */
+function findUnsignedFact(signer: Signer): keyof StatementFacts | undefined {
+  const lacksCremationParagraph =
+    hasCurrentSignature(signer) &&
+    signer.facts.hasCremationParagraph &&
+    !hasSignedCremationParagraph(signer);
+  return lacksCremationParagraph ? 'hasCremationParagraph' : signer.changedFacts[0];
+}
 
-  if (!signer.signature) {
-    const subtitle = onSign ? role : `${role} · ${t('summary.signatures.notSigned')}`;
-    return { subtitle, subtitleColor: 'textMuted' };
-  }
-  const [changedFact] = signer.changedFacts;
-  if (changedFact) {
-    const subtitle = onSign
-      ? formatIssueMessage({ code: 'signature_outdated', changedFact }, language)
-      : `${role} · ${t('summary.signatures.outdated')}`;
-    return { subtitle, subtitleColor: isPrincipal ? 'danger' : 'warning' };
-  }
-  const { date, time } = toWallTime(signer.signature.signedAt, timeZone);
-  const signedText =
-    date === toWallTime(now, timeZone).date
-      ? t('summary.signatures.signedAt', { time })
-      : t('summary.signatures.signedOn', { date: formatNumericDate(date) });
-  return { subtitle: `${role} · ${signedText}`, subtitleColor: 'success' };
+function useSignerLabels({ name, type, relationship }: Signer): { name: string; role: string } {
+  const { t } = useTranslation();
+  const getRelationshipLabel = useRelationshipLabel();
+  return {
+    name: name || t('summary.noName'),
+    role: type === 'principal' ? t('steps.principal') : getRelationshipLabel(relationship),
+  };
 }
 
 export function SignatureSlot(props: SignatureSlotProps): ReactNode {
+  const { signer, onSign } = props;
   const { t } = useTranslation();
-  const status = useSlotStatus(props);
-  const name = props.signer.name || t('summary.noName');
-  return <Row strong title={name} {...status} trailing={<SlotAction {...props} name={name} />} />;
-}
+  const language = useLanguage();
+  const { name, role } = useSignerLabels(signer);
+  const changedFact = findUnsignedFact(signer);
 
-function SlotAction({
-  signer,
-  mediaSource,
-  onSign,
-  name,
-}: SignatureSlotProps & { name: string }): ReactNode {
-  const { t } = useTranslation();
-  const action = signer.signature ? 'signAgain' : 'sign';
-  const accessibilityLabel = t(`summary.signatures.${action}As`, { name });
-
-  if (!hasCurrentSignature(signer)) {
-    if (!onSign) return null;
+  if (onSign && (changedFact || !signer.signature)) {
+    const action = changedFact ? 'signAgain' : 'sign';
+    const reason =
+      changedFact && formatIssueMessage({ code: 'signature_outdated', changedFact }, language);
     return (
-      <Button
-        variant="tonal"
-        label={t(`summary.signatures.${action}`)}
-        accessibilityLabel={accessibilityLabel}
-        onPress={onSign}
+      <Row
+        strong
+        title={name}
+        subtitle={reason ?? role}
+        subtitleColor={reason ? 'warning' : 'textMuted'}
+        trailing={
+          <Button
+            variant="tonal"
+            label={t(`summary.signatures.${action}`)}
+            accessibilityLabel={t(`summary.signatures.${action}As`, { name })}
+            onPress={onSign}
+          />
+        }
       />
     );
   }
+  if (hasCurrentSignature(signer)) return <SignedSlot {...props} signature={signer.signature} />;
+  const state = t(`summary.signatures.${changedFact ? 'outdated' : 'notSigned'}`);
+  return <Row strong title={name} subtitle={`${role} · ${state}`} />;
+}
+
+function SignedSlot({
+  signer,
+  signature,
+  timeZone,
+  mediaSource,
+  onSign,
+}: SignatureSlotProps & { signature: Signature }): ReactNode {
+  const { t } = useTranslation();
+  const { formatDayAndMonth } = useFormatters(timeZone);
+  const { name, role } = useSignerLabels(signer);
+  const currentDate = toWallTime(useNow(), timeZone).date;
+  const { date, time } = toWallTime(signature.signedAt, timeZone);
+  const state =
+    date === currentDate
+      ? t('summary.signatures.signedAt', { time })
+      : t('summary.signatures.signedOn', { date: formatDayAndMonth(date) });
+
   const image = (
     <ServiceImage
-      key={signer.signature.id}
+      key={signature.id}
       kind="signature"
-      mediaId={signer.signature.id}
+      mediaId={signature.id}
       mediaSource={mediaSource}
       label={t('summary.signatures.image', { name })}
     />
   );
-  if (!onSign) return image;
-  return (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={onSign}>
+  const imageButton = (
+    <Touchable accessibilityLabel={t('summary.signatures.signAgainAs', { name })} onPress={onSign}>
       {image}
     </Touchable>
+  );
+  return (
+    <Row
+      strong
+      title={name}
+      subtitle={`${role} · ${state}`}
+      subtitleColor="success"
+      trailing={onSign ? imageButton : image}
+    />
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { checkNearestRelativesSigned } from '@/shared/rules/signatureRules';
 import { listSigners } from '@/shared/rules/signers';
 import { Card } from '../Card';
+import { FieldMessage } from '../FieldMessage';
 import { SectionLabel } from '../SectionLabel';
 import type { ReviewProps } from './ReviewCard';
 import { SignatureSlot } from './SignatureSlot';
@@ -13,9 +15,21 @@ export function SignaturesReview({
   onSign,
 }: ReviewProps & { onSign?: (signerId: string) => void }): ReactNode {
   const { t } = useTranslation();
+  const relativesIssue = checkNearestRelativesSigned(content);
   return (
     <>
-      <SectionLabel>{t('fields.signatures')}</SectionLabel>
+      <SectionLabel
+        action={
+          relativesIssue?.code === 'relatives_unsigned' && (
+            <FieldMessage
+              tone="warning"
+              text={t('summary.signatures.relativesSigned', { ...relativesIssue })}
+            />
+          )
+        }
+      >
+        {t('fields.signatures')}
+      </SectionLabel>
       <Card>
         {listSigners(content).map((signer) => (
           <SignatureSlot

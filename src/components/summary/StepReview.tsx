@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,6 +12,9 @@ import { CallButton } from './CallButton';
 import { ReviewCard, type ReviewProps } from './ReviewCard';
 import { buildReviewSection, type FormStep, type ReviewEntry } from './reviewSections';
 import { ServiceImage } from './ServiceImage';
+
+/** The identity document and the transfer stand apart from the rest of their step. */
+const SECOND_GROUP_PATTERN = /\.(idDoc|transfer)/;
 
 /** The answers of one form step. */
 export function StepReview({
@@ -26,6 +30,7 @@ export function StepReview({
   const now = useNow();
   const context = { t, language, formatters, timeZone, now };
   const { headline, entries } = buildReviewSection(content, step, context);
+  const entryGroups = partition(entries, ({ path }) => !SECOND_GROUP_PATTERN.test(path));
 
   const photo = step === 'deceased' && content.photo && (
     <ServiceImage
@@ -47,11 +52,10 @@ export function StepReview({
       photo={photo}
       readOnlyAction={callButton}
       onEdit={onEdit}
-    >
-      {entries.map((entry) => (
-        <EntryRow key={entry.path} {...entry} />
-      ))}
-    </ReviewCard>
+      rowGroups={entryGroups.map((group) =>
+        group.map((entry) => <EntryRow key={entry.path} {...entry} />),
+      )}
+    />
   );
 }
 
@@ -72,6 +76,6 @@ function EntryRow({ path, label, text }: ReviewEntry): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  label: { width: '40%', paddingTop: 2 },
+  label: { width: '40%', maxWidth: 230, paddingTop: 2 },
   value: { flex: 1 },
 });

@@ -1,7 +1,6 @@
 export const signature = {
   familyMember: 'Family member',
   canvas: 'Signature area',
-  canvasHint: 'Sign with a finger or a pen',
   signAboveLine: 'Sign above the line',
   clear: 'Clear',
   tooShort: 'Signature too short',

@@ -16,6 +16,8 @@ export const summary = {
   send: 'Send',
   sendBlockedByErrors_one: 'Fix the error to send',
   sendBlockedByErrors_other: 'Fix the {{count}} errors to send',
+  fixNow: 'Fix now',
+  signNow: 'Sign now',
   sendFailedTitle: "The service couldn't be queued",
   sendFailedMessage: 'Nothing is lost. Check that this device has free storage, then send again.',
   family: {
@@ -43,6 +45,7 @@ export const summary = {
     signedOn: 'signed on {{date}}',
     notSigned: 'not signed',
     outdated: 'signed an earlier statement',
+    relativesSigned: '{{signedCount}} of {{relativeCount}} nearest relatives',
     image: 'Signature of {{name}}',
   },
   call: {

@@ -3,7 +3,6 @@ import type { signature as en } from '../en/signature';
 export const signature: typeof en = {
   familyMember: 'Familiare',
   canvas: 'Spazio per la firma',
-  canvasHint: 'Firmi con un dito o con una penna',
   signAboveLine: 'Firmi sopra la linea',
   clear: 'Cancella',
   tooShort: 'Firma troppo corta',
