@@ -27,6 +27,9 @@ CREATE TABLE services (
 CREATE INDEX ON services (home_id, updated_at, id);
 CREATE INDEX ON services (home_id, transfer_at) WHERE transfer_at IS NOT NULL;
 CREATE INDEX ON services (home_id, funeral_at) WHERE funeral_at IS NOT NULL;
+-- A trusted extension, so the database's owner needs no superuser to create it.
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX ON services USING gin (search_text gin_trgm_ops);
 
 CREATE TABLE service_versions (
   service_id uuid NOT NULL REFERENCES services,
