@@ -20,9 +20,13 @@ const COPY_COUNT = 20;
 type Response = Awaited<ReturnType<typeof postSubmission>>;
 
 const test = serverTest.extend<{ postToBothInstances(bodies: object[]): Promise<Response[]> }>({
-  postToBothInstances: ({ home, secondInstance }, provide) => {
+  postToBothInstances: async ({ home, secondInstance }, provide) => {
     const callers = [home.operator, connectCaller(secondInstance, home.operator, home.id)];
-    return provide((bodies) =>
+    // Opens every connection first, or one post would finish while the others are connecting.
+    await Promise.all(
+      range(COPY_COUNT).map((index) => callers[index % 2]!.sendRequest({ url: '/health' })),
+    );
+    await provide((bodies) =>
       Promise.all(bodies.map((body, index) => postSubmission(callers[index % 2]!, body))),
     );
   },
