@@ -1,9 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { TextInput } from 'react-native';
 import { seedStaleEdit } from '../support/app/seedStaleEdit';
 import { renderApp } from '../support/renderApp';
-import { goToStep, waitForStep } from '../support/wizardActions';
+import { getFocusedInputLabel, goToStep, waitForStep } from '../support/wizardActions';
 
 async function pressSend() {
   fireEvent.press(await screen.findByRole('button', { name: 'Send' }));
@@ -12,10 +11,6 @@ async function pressSend() {
 
 function openQueue() {
   fireEvent.press(screen.getByRole('tab', { name: /^Queue/ }));
-}
-
-function getFocusedInputLabel() {
-  return jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1)?.props.accessibilityLabel;
 }
 
 test('check 3: a service sent offline waits, and is delivered and wiped on reconnect', async () => {
