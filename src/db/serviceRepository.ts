@@ -11,14 +11,14 @@ import { canReopen, type ServiceRecord, type StoredService } from './serviceReco
 import { applyStatusEvent, selectRecords, selectService, updateServiceRow } from './serviceRows';
 import type { Sql } from './sql';
 
-export interface DraftUpdate {
+interface DraftUpdate {
   draft: ServiceDraft;
   currentStep: WizardStep;
   /** The images that `draft` refers to for the first time. Passing one again is harmless. */
   newMedia?: NewMedia[];
 }
 
-export type SubmissionContent = Pick<Submission, 'content' | 'ruleOutcomes'>;
+type SubmissionContent = Pick<Submission, 'content' | 'ruleOutcomes'>;
 
 /** What the user can do to a service. Each write is one transaction. */
 export interface ServiceRepository {

@@ -71,6 +71,7 @@ export function createUserRuntime({
   const { reloadCache, refreshCache } = cacheStore.getState();
 
   const subscriptions = [
+    queueStore.stopMirroring,
     database.subscribe('cache', () => {
       reloadCache().catch((error: unknown) => crashReporter.reportError(error, 'reloadCache'));
     }),

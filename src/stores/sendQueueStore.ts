@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ServiceRecord } from '@/db/serviceRecord';
 import type { ServiceRepository } from '@/db/serviceRepository';
 import type { CrashReporter } from '@/device/crashReporter';
+import type { Unsubscribe } from '@/device/unsubscribe';
 import { coalesceRuns } from '@/lib/coalesceRuns';
 import type { UploadProgress } from '@/sync/sendContext';
 import type { SendWorker } from '@/sync/sendWorker';
@@ -17,7 +18,7 @@ export interface SendQueueState {
   reloadQueue: () => Promise<void>;
 }
 
-export type SendQueueStore = StoreApi<SendQueueState>;
+export type SendQueueStore = StoreApi<SendQueueState> & { stopMirroring: Unsubscribe };
 
 interface SendQueueDependencies {
   services: ServiceRepository;
@@ -25,7 +26,6 @@ interface SendQueueDependencies {
   crashReporter: CrashReporter;
 }
 
-/** Mirrors the queue for as long as the database is open. */
 export function createSendQueueStore({
   services,
   worker,
@@ -51,8 +51,8 @@ export function createSendQueueStore({
     reloadQueue,
   }));
 
-  services.subscribe(() => void reloadQueue());
+  const stopMirroring = services.subscribe(() => void reloadQueue());
   worker.progressStore.subscribe(({ progress }) => store.setState({ progress }));
   void reloadQueue();
-  return store;
+  return { ...store, stopMirroring };
 }

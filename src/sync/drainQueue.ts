@@ -1,4 +1,3 @@
-import type { ServiceRecord } from '@/db/serviceRecord';
 import { computeRemainingDelayMs, MIN_RETRY_DELAY_MS } from './backoff';
 import { flushAccessLog } from './flushAccessLog';
 import type { SendContext } from './sendContext';
@@ -13,11 +12,6 @@ async function canReachOffice({ network, api }: SendContext): Promise<boolean> {
   );
 }
 
-/** A new sign-in cures a 401 at once, so any run retries that failure. */
-function isDue({ delivery }: ServiceRecord, now: Date): boolean {
-  return delivery?.lastFailure === 'unauthorized' || computeRemainingDelayMs(delivery, now) === 0;
-}
-
 /**
  * Attempts each due service, oldest first, and then uploads the access log. Resolves to the delay
  * before the next run, or to null when the queue is empty.
@@ -30,11 +24,11 @@ export async function drainQueue(
   let hasWriteFailed = false;
 
   await outbox.requeueInterrupted();
-  for (const service of await outbox.listQueued()) {
-    if (!skipBackoff && !isDue(service, clock.now())) continue;
+  for (const { localId, delivery } of await outbox.listQueued()) {
+    if (!skipBackoff && computeRemainingDelayMs(delivery, clock.now()) > 0) continue;
     if (!(await canReachOffice(context))) return MIN_RETRY_DELAY_MS;
     try {
-      const attempt = await outbox.startAttempt(service.localId);
+      const attempt = await outbox.startAttempt(localId);
       if (attempt) await sendService(context, attempt);
     } catch (error) {
       reportError(error);

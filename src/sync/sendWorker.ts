@@ -16,7 +16,7 @@ import { MIN_RETRY_DELAY_MS } from './backoff';
 import { drainQueue } from './drainQueue';
 import type { SendContext, UploadProgress } from './sendContext';
 
-export interface SendWorkerDependencies
+interface SendWorkerDependencies
   extends RepositoryDependencies, Pick<AppDependencies, 'network' | 'notifier' | 'crashReporter'> {
   api: OfficeApi;
 }

@@ -5,11 +5,8 @@ import {
   listMediaReferences,
   type ServiceContent,
 } from '@/shared/model/serviceContent';
-import {
-  listAuditEntries,
-  listOfficeMedia,
-  listOfficeVersions,
-} from '../support/sync/officeRecords';
+import { listAuditEntries } from '../support/server/storedRows';
+import { listOfficeMedia, listOfficeVersions } from '../support/sync/officeRecords';
 import { changeFields, containsPersonalData } from '../support/sync/recordedService';
 import type { RunContext, TrackedService } from './runContext';
 

@@ -1,8 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { describe, expect } from 'vitest';
 import { createService } from '../support/server/serviceRequests';
+import { listAuditEntries } from '../support/server/storedRows';
 import { dropResponse, interceptOnce } from '../support/sync/interceptors';
-import { listAuditEntries, listOfficeVersions } from '../support/sync/officeRecords';
+import { listOfficeVersions } from '../support/sync/officeRecords';
 import {
   changeFields,
   containsPersonalData,

@@ -4,8 +4,9 @@ import { assignService } from '../../server/services/assignService';
 import { updateService } from '../../server/services/updateService';
 import { FIXTURE_NOW } from '../support/fixtures/serviceFixtures';
 import { createService, prepareSubmission } from '../support/server/serviceRequests';
+import { listAuditEntries } from '../support/server/storedRows';
 import { dropResponse, interceptOnce, respondWithError } from '../support/sync/interceptors';
-import { listAuditEntries, listOfficeVersions } from '../support/sync/officeRecords';
+import { listOfficeVersions } from '../support/sync/officeRecords';
 import {
   addSignedRelative,
   changeFields,

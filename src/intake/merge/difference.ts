@@ -10,7 +10,7 @@ export type MergeChoices = Record<string, MergeSide>;
 /** One value as the edit began, as it is on this device, and as the office now has it. */
 export type Versions<Value> = Record<'base' | MergeSide, Value>;
 
-export type MergeValue = DraftFields[FieldPath];
+type MergeValue = DraftFields[FieldPath];
 
 export interface MergeTarget {
   /** Named as in `ValidationError`, such as `funeral.cemetery` or `familyMembers.<id>.phone`. */
@@ -30,7 +30,7 @@ export interface ValueMerger {
   differences: Difference[];
   /** Returns the changed side's value. A clash with no choice keeps the local one. */
   mergeValue<Value extends MergeValue>(target: MergeTarget, versions: Versions<Value>): Value;
-  /** Like `mergeValue`, for a caller that knows better who changed the value. */
+  /** Records `difference` and returns the side whose value is kept. */
   resolveDifference(difference: Difference): MergeSide;
 }
 

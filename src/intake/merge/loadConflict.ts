@@ -19,18 +19,23 @@ export async function loadConflict(
   localId: string,
   { services, officeCopies }: { services: ServiceRepository; officeCopies: OfficeCopies },
 ): Promise<ConflictResult> {
-  const service = await services.loadService(localId);
-  if (!service?.draft || !service.conflictRemoteId) return { kind: 'resolved' };
+  const { homeId, conflictRemoteId } = (await services.loadService(localId)) ?? {};
+  if (!homeId || !conflictRemoteId) return { kind: 'resolved' };
 
   // A new service can turn out to be an office service that the user has since started to edit.
-  const holder = await services.findByRemoteId(service.conflictRemoteId);
-  if (holder && holder.localId !== localId && holder.status !== 'sent')
+  const otherRecord = await services.findByRemoteId(conflictRemoteId);
+  if (otherRecord && otherRecord.localId !== localId && otherRecord.status !== 'sent') {
     return { kind: 'otherEdit' };
+  }
 
-  const result = await officeCopies.download(service.homeId, service.conflictRemoteId);
-  if (result.kind !== 'available') return result;
+  const download = await officeCopies.download(homeId, conflictRemoteId);
+  if (download.kind !== 'available') return download;
+
+  // The draft is read last, so that it includes the final autosave of the wizard that just closed.
+  const service = await services.loadService(localId);
+  if (!service?.draft) return { kind: 'resolved' };
   return {
     kind: 'available',
-    conflict: { service, draft: service.draft, officeCopy: result.copy },
+    conflict: { service, draft: service.draft, officeCopy: download.copy },
   };
 }

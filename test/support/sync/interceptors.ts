@@ -1,4 +1,4 @@
-export interface InterceptedRequest {
+interface InterceptedRequest {
   /** The method and the path, such as `POST /services`. */
   route: string;
   init: RequestInit;

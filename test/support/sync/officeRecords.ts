@@ -16,15 +16,6 @@ export function listOfficeMedia({ database }: TestServer, homeId: string) {
   return database.selectFrom('media').selectAll().where('homeId', '=', homeId).execute();
 }
 
-export function listAuditEntries({ database }: TestServer, homeId: string) {
-  return database
-    .selectFrom('auditLog')
-    .selectAll()
-    .where('homeId', '=', homeId)
-    .orderBy('id')
-    .execute();
-}
-
 /** Does what the server's cleanup does to uploads that no accepted service holds. */
 export async function expireUploads({ database }: TestServer, homeId: string) {
   await database

@@ -19,7 +19,7 @@ export interface RecordedService {
   media: NewMedia[];
 }
 
-export interface RecordingOptions {
+interface RecordingOptions {
   fields?: FieldValues;
   /** The principal, and then family members. */
   signerCount?: number;
