@@ -21,8 +21,7 @@ function toHttpError(error: FastifyError | HttpError): HttpError {
 }
 
 function toErrorResponse({ code, options }: HttpError, language: Language): ErrorResponse {
-  const message = messages[language][code];
-  return { code, message: options.detail ? `${message} (${options.detail})` : message };
+  return { code, message: messages[language][code], detail: options.detail };
 }
 
 /** The message of an unexpected error can hold personal data, so the caller never gets it. */

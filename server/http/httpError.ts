@@ -19,12 +19,12 @@ const statusCodes = {
 type HttpErrorCode = keyof typeof statusCodes;
 
 interface HttpErrorOptions {
-  /** Technical English that follows the message. It names parameters and never repeats a value. */
+  /** Technical English that names parameters and never repeats a value. */
   detail?: string;
   retryAfterSeconds?: number;
 }
 
-/** A refusal that the error handler sends as `{ code, message }`, in the caller's language. */
+/** A refusal that the error handler sends as an `ErrorResponse`, in the caller's language. */
 export class HttpError extends Error {
   readonly statusCode: number;
 

@@ -78,7 +78,7 @@ describe('a bad request', () => {
 
     expectContractAnswer(response);
     expect(response.statusCode).toBe(statusCode);
-    expect(response.json().message).toContain(`(${name}`);
+    expect(response.json().detail.split(':')[0]).toBe(name);
   });
 });
 

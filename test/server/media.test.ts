@@ -88,7 +88,7 @@ describe('PUT /media', () => {
     const response = await putMedia(home.operator, 'signature', { bytes: Buffer.from('<svg/>') });
 
     expect(response.statusCode).toBe(415);
-    expect(response.json().message).toContain('expected image/png');
+    expect(response.json().detail).toContain('expected image/png');
   });
 });
 

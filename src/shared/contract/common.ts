@@ -7,7 +7,12 @@ export const homeQuerySchema = z.object({ homeId: idSchema });
 export const serviceParamsSchema = z.object({ remoteId: idSchema });
 
 /** The body of every error answer but a 422. A body of another shape comes from a proxy. */
-export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
+export const errorResponseSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** For developers, not for the screen: the part of the request that was refused. */
+  detail: z.string().optional(),
+});
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 
 /** `GET /health` */
