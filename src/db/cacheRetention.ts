@@ -28,3 +28,7 @@ export function deleteAllOfficeData(database: Database): Promise<void> {
     for (const table of Object.keys(timeColumnsByTable)) await sql.run(`DELETE FROM ${table}`);
   });
 }
+
+export function deleteAllRuleSets(database: Database): Promise<void> {
+  return database.write('cache', (sql) => sql.exec('DELETE FROM rule_sets'));
+}

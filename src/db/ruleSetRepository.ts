@@ -19,10 +19,12 @@ export function createRuleSetRepository({ database }: RepositoryDependencies): R
 
     saveRuleSet: (homeId, ruleSet) =>
       database.write('cache', async (sql) => {
-        await sql.run('REPLACE INTO rule_sets (home_id, rule_set) VALUES (?, ?)', [
-          homeId,
-          JSON.stringify(ruleSet),
-        ]);
+        // Nearly every sync brings the same rule set, which then costs no write to the disk.
+        await sql.run(
+          `INSERT INTO rule_sets (home_id, rule_set) VALUES (?, ?)
+           ON CONFLICT DO UPDATE SET rule_set = excluded.rule_set WHERE rule_set != excluded.rule_set`,
+          [homeId, JSON.stringify(ruleSet)],
+        );
       }),
   };
 }

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit/function';
 import { Mutex } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AuthApi } from '@/api/authApi';
@@ -12,7 +11,7 @@ import { createUserDatabases } from '@/auth/userDatabases';
 import { deleteAllOfficeData } from '@/db/cacheRetention';
 import type { AppDependencies } from '@/device/appDependencies';
 import type { SessionResponse } from '@/shared/contract/auth';
-import { flushAccessLog } from '@/sync/flushAccessLog';
+import { signOutUser } from './signOutUser';
 import { createUserRuntime, type UserRuntime } from './userRuntime';
 
 export type AccountState =
@@ -153,19 +152,8 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
   async function signOut(discardUnsent: boolean): Promise<boolean> {
     const state = store.getState();
     if (state.status !== 'signed_in') return true;
-    const { userRuntime } = state;
-    const { services, database, session } = userRuntime;
-    if (!discardUnsent && (await services.listUnsent()).length > 0) return false;
-
-    await services.deleteAllServices();
-    userRuntime.worker.stop();
-    await flushAccessLog(userRuntime).catch(reportError);
-    userRuntime.stop();
-    await deleteAllOfficeData(database);
-    await session.deleteTokens();
-    // Offline, the token stays valid on the server until it expires, but no copy of it is left.
-    authApi.logOut(session.store.getState().refreshToken).catch(noop);
-    await dependencies.temporaryImages.deleteAllImages().catch(reportError);
+    if (!discardUnsent && (await state.userRuntime.services.listUnsent()).length > 0) return false;
+    await signOutUser(state.userRuntime, authApi, dependencies);
     await setSignedOut();
     return true;
   }

@@ -107,10 +107,9 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
       const { worker, cacheStore } = account.userRuntime;
       const { expireCache, refreshCache } = cacheStore.getState();
       await expireCache();
-      await Promise.all([
-        worker.run(options),
-        connectionStore.getState().isOnline && refreshCache(),
-      ]);
+      // Unsent work goes first, because a weak signal may not last.
+      await worker.run(options);
+      if (connectionStore.getState().isOnline) await refreshCache();
     },
   };
 }

@@ -46,7 +46,7 @@ export function useCurrentHome(): FuneralHome {
   return home;
 }
 
-/** A home's rule set is cached before the home can be selected, and is never deleted. */
+/** A home's rule set is cached before the home can be selected, and stays until sign-out. */
 export function useRuleSet(homeId: string): RuleSet {
   const ruleSet = useStore(useUserRuntime().cacheStore, (state) => state.ruleSets[homeId]);
   invariant(ruleSet, `Rule set is not cached: homeId=${homeId}`);

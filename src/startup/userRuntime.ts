@@ -77,7 +77,8 @@ export function createUserRuntime({
     }),
     // An accepted service leaves the queue, and can add a transfer or a funeral to the schedule.
     queueStore.subscribe((queue, previousQueue) => {
-      if (queue.services.length < previousQueue.services.length) void refreshCache();
+      const isDrained = queue.services.every(({ status }) => status === 'to_correct');
+      if (isDrained && queue.services.length < previousQueue.services.length) void refreshCache();
     }),
   ];
 

@@ -1,7 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { millisecondsInHour } from 'date-fns/constants';
 import { seedQueuedService } from '../support/app/seedServices';
-import { FIXTURE_NOW } from '../support/fixtures/serviceFixtures';
+import { shiftClock } from '../support/app/shiftClock';
 import { renderApp } from '../support/renderApp';
 
 test('check 8: Today lists the next 7 days after an offline restart', async () => {
@@ -9,7 +8,7 @@ test('check 8: Today lists the next 7 days after an offline restart', async () =
   await screen.findByText('Updated 04:00, just now');
 
   await app.setOnline(false);
-  app.dependencies.clock.setTime(new Date(FIXTURE_NOW.getTime() + 2 * millisecondsInHour));
+  shiftClock(app.dependencies, { hours: 2 });
   await app.restart();
 
   expect(

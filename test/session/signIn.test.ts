@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { sampleUsers } from '../../dev/sampleData/sampleAccounts';
 import { createStandInSession } from '../../dev/standIn/authRoutes';
 import type { TestDevice } from '../support/app/createTestDevice';
+import { followStartUrl, interruptSso } from './ssoBrowser';
 import { startDevice } from './startDevice';
 
 const { operator, multiHome } = sampleUsers;
@@ -67,29 +68,13 @@ describe('password sign-in', () => {
 });
 
 describe('single sign-on', () => {
-  async function followStartUrl(startUrl: string) {
-    const response = await fetch(startUrl, { redirect: 'manual' });
-    return response.headers.get('Location')!;
-  }
-
-  /** Runs the browser's part, but closes the browser session before it reports the redirect. */
-  async function interruptSso({ dependencies, runtime }: TestDevice) {
-    let callbackUrl = '';
-    dependencies.browser.setAuthHandler(async (startUrl) => {
-      callbackUrl = await followStartUrl(startUrl);
-      return null;
-    });
-    await runtime.authenticator.signInWithSso();
-    return Object.fromEntries(new URL(callbackUrl).searchParams);
-  }
-
   function listExchanges({ server }: TestDevice) {
     return server.requests.filter(({ route }) => route === 'POST /auth/sso');
   }
 
   it('signs in with the verifier of its PKCE challenge', async () => {
     const device = await startDevice({ user: null });
-    device.dependencies.browser.setAuthHandler(followStartUrl);
+    device.dependencies.browser.setAuthHandler((url) => followStartUrl(device.dependencies, url));
 
     expect(await device.runtime.authenticator.signInWithSso()).toBe('signed_in');
 

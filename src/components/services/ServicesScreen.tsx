@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -35,6 +36,7 @@ export function ServicesScreen(): ReactNode {
   const refreshControl = useRefreshControl(list.refreshOffice);
   const listRef = useRef<FlashListRef<ServiceListRow>>(null);
 
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop();
   }, [search, filter]);

@@ -11,6 +11,9 @@ import { useSendQueue } from '../queue/useSendQueue';
 import { readableColumn } from '../readableColumn';
 import { Touchable } from '../Touchable';
 
+/** The bar does not scroll, so at a large font size it must leave room for the list. */
+const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+
 /** Resumes the current home's latest draft. Place it after a list: it overlaps the list's end. */
 export function ContinueDraftBar(): ReactNode {
   const { t } = useTranslation();
@@ -31,10 +34,10 @@ export function ContinueDraftBar(): ReactNode {
       >
         <Icon name="create-outline" color="accent" size={24} />
         <View style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" {...singleLineProps}>
             {name}
           </AppText>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+          <AppText variant="caption" color="textMuted" {...singleLineProps}>
             {`${t('shell.continueDraft')} · ${stepName}`}
           </AppText>
         </View>

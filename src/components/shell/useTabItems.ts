@@ -44,7 +44,12 @@ export function useTabItems({ state, navigation }: BottomTabBarProps): TabDescri
         accessibilityLabel: label,
         'aria-valuetext': badgeCount ? t('shell.serviceCount', { count: badgeCount }) : undefined,
         'aria-selected': isSelected,
-        onPress: () => navigation.navigate(name),
+        onPress() {
+          // A press on the selected tab scrolls its list to the top.
+          const target = state.routes.find((route) => route.name === name)?.key;
+          navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+          navigation.navigate(name);
+        },
       },
     };
   });

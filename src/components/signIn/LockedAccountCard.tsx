@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LockedAccount } from '@/auth/lockedAccounts';
 import { useRuntime } from '@/startup/runtimeHooks';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { useConfirm } from '../dialog/useConfirm';
 import { Row } from '../Row';
@@ -35,11 +34,13 @@ export function LockedAccountCard({ account }: { account: LockedAccount }): Reac
         title={name}
         subtitle={isKeyLost ? t('signIn.keyLost') : t('signIn.sessionEnded', { count })}
       />
-      <Button
-        variant="text"
-        label={t('signIn.removal.action')}
+      <Row
+        icon="trash-outline"
+        iconColor="textMuted"
+        titleColor="textMuted"
+        title={t('signIn.removal.action')}
         accessibilityHint={name}
-        onPress={() => void removeAccount()}
+        onPress={removeAccount}
       />
     </Card>
   );

@@ -19,6 +19,7 @@ export function RefreshBanner({ schedule }: { schedule: ScheduleView }): ReactNo
   const { handlePress, isPending } = usePressGuard(schedule.refreshSchedule);
   const isConnected = connection === 'online';
 
+  if (isConnected && !fetchedAt) return null;
   return (
     <View style={styles.banner}>
       <Icon
@@ -31,14 +32,14 @@ export function RefreshBanner({ schedule }: { schedule: ScheduleView }): ReactNo
             {t(connection === 'offline' ? 'common.offline' : 'shell.officeUnreachable')}
           </AppText>
         )}
-        <AppText variant="caption" color="textMuted" style={styles.age}>
-          {fetchedAt
-            ? t('today.updated', {
-                time: formatTime(fetchedAt),
-                age: formatTimeAgo(fetchedAt, now),
-              })
-            : t('today.notUpdated')}
-        </AppText>
+        {fetchedAt && (
+          <AppText variant="caption" color="textMuted" style={styles.age}>
+            {t('today.updated', {
+              time: formatTime(fetchedAt),
+              age: formatTimeAgo(fetchedAt, now),
+            })}
+          </AppText>
+        )}
       </View>
       {isPending ? (
         <ActivityIndicator

@@ -13,7 +13,7 @@ export const serviceList = {
     message: 'Nothing was lost. They are still on this device.',
   },
   empty: {
-    all: { title: 'No services yet', message: 'Tap New service to record one, online or not.' },
+    all: { title: 'No services yet', message: 'Tap New service to record the first one.' },
     search: {
       title: 'No matching service',
       message: "Try part of the deceased's name or of the reference.",

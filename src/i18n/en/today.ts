@@ -1,6 +1,5 @@
 export const today = {
   updated: 'Updated {{time}}, {{age}}',
-  notUpdated: 'Not updated',
   refresh: 'Refresh',
   types: { transfer: 'Transfer', funeral: 'Funeral' },
   empty: 'No transfers or funerals in the next 7 days.',

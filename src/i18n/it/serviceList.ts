@@ -17,7 +17,7 @@ export const serviceList: typeof en = {
   empty: {
     all: {
       title: 'Ancora nessun servizio',
-      message: 'Tocca Nuovo servizio per registrarne uno, anche offline.',
+      message: 'Tocca Nuovo servizio per registrare il primo.',
     },
     search: {
       title: 'Nessun servizio trovato',

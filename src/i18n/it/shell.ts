@@ -4,7 +4,7 @@ export const shell: typeof en = {
   tabs: { index: 'Oggi', services: 'Servizi', queue: 'Coda', settings: 'Impostazioni' },
   serviceCount_one: '{{count}} servizio',
   serviceCount_other: '{{count}} servizi',
-  continueDraft: 'Riprendi la bozza',
+  continueDraft: 'Riprendi bozza',
   officeUnreachable: 'Ufficio non raggiungibile',
   expiryWarning: {
     title_one: 'Collegati entro un giorno',

@@ -1,8 +1,7 @@
 import type { today as en } from '../en/today';
 
 export const today: typeof en = {
-  updated: 'Aggiornato alle {{time}}, {{age}}',
-  notUpdated: 'Non aggiornato',
+  updated: 'Aggiornato {{time}}, {{age}}',
   refresh: 'Aggiorna',
   types: { transfer: 'Trasferimento', funeral: 'Funerale' },
   empty: 'Nessun trasferimento o funerale nei prossimi 7 giorni.',
