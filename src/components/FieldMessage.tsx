@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ColorName } from '@/theme';
+import { type ColorName, MAX_FONT_MULTIPLIER } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -9,6 +9,7 @@ export interface FieldMessageProps {
   text: string;
   /** Replaces the icon of `tone`. */
   icon?: IconName;
+  maxFontSizeMultiplier?: number;
 }
 
 const toneAppearances: Record<FieldMessageProps['tone'], { color: ColorName; icon?: IconName }> = {
@@ -22,6 +23,7 @@ export function FieldMessage({
   tone,
   text,
   icon = toneAppearances[tone].icon,
+  maxFontSizeMultiplier = MAX_FONT_MULTIPLIER,
 }: FieldMessageProps): ReactNode {
   const { color } = toneAppearances[tone];
   return (
@@ -35,6 +37,7 @@ export function FieldMessage({
         variant="caption"
         color={color}
         role={tone === 'error' ? 'alert' : undefined}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         aria-live="polite"
         style={styles.text}
       >

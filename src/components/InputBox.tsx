@@ -9,19 +9,18 @@ interface InputBoxProps {
   children: ReactNode;
 }
 
-function getHighlightColor({ isFocused, tone }: InputBoxProps): ColorName | null {
+function getBorderColor({ isFocused, tone }: InputBoxProps): ColorName {
   if (tone === 'error') return 'danger';
   if (tone === 'warning') return 'warning';
-  return isFocused ? 'accent' : null;
+  return isFocused ? 'accent' : 'inputBorder';
 }
 
 /** The bordered box of a text field or a select field. */
 export function InputBox(props: InputBoxProps): ReactNode {
   const styles = useStyles();
-  const highlightColor = getHighlightColor(props);
-  const color = usePalette()[highlightColor ?? 'inputBorder'];
+  const color = usePalette()[getBorderColor(props)];
   // An outline thickens the border without moving the content.
-  const outlineWidth = highlightColor ? 1 : 0;
+  const outlineWidth = props.isFocused || props.tone === 'warning' ? 1 : 0;
   return (
     <View style={[styles.box, { borderColor: color, outlineColor: color, outlineWidth }]}>
       {props.children}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { type ColorName, CONTROL_HEIGHT, spacing } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -8,6 +8,8 @@ import type { PressHandler } from './usePressGuard';
 
 /** Lets a scroll gesture claim the touch before the row shows press feedback. */
 const PRESS_DELAY_MS = 80;
+/** At the default font size. Trailing content that would leave the texts less wraps under them. */
+const MIN_TEXT_WIDTH = 128;
 
 interface RowProps extends AccessibilityProps {
   title: string;
@@ -44,11 +46,12 @@ export function Row({
   onLongPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const content = (
     <>
       {icon ? <Icon name={icon} color={iconColor} /> : leading}
       <View style={styles.body}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {overline ? (
             <AppText variant="caption" color="textMuted">
               {overline}
@@ -102,7 +105,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  // Trailing content that would leave the texts less than their basis wraps under them.
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -110,6 +112,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%', gap: 2 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   value: { flexShrink: 1 },
 });

@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, spacing } from '@/theme';
+import { CONTROL_HEIGHT, REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
 import { AppText } from './AppText';
-
-/** At a larger factor, a word such as "Impostazioni" no longer fits the width of a phone. */
-const MAX_TITLE_FONT_MULTIPLIER = 1.3;
 
 interface ScreenTitleProps {
   title: string;
@@ -18,7 +15,7 @@ export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps): React
     <View style={styles.container}>
       <View style={styles.texts}>
         {eyebrow ? <AppText variant="eyebrow">{eyebrow}</AppText> : null}
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_FONT_MULTIPLIER}>
+        <AppText role="heading" variant="title" maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}>
           {title}
         </AppText>
       </View>

@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   return (
     <View role="radiogroup" accessibilityLabel={label} style={styles.track}>
-      {options.map((option) => {
+      {options.map((option, index) => {
         const isSelected = option.value === value;
         return (
           <Touchable
@@ -36,6 +36,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}
           >
+            {value === null && index > 0 && <View style={styles.divider} />}
             <AppText
               variant="bodyStrong"
               color={isSelected ? 'accent' : 'textMuted'}
@@ -72,5 +73,15 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radii.input,
   },
   selectedSegment: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
+  // Without a selection, dividers are what tells the segments apart.
+  divider: {
+    position: 'absolute',
+    left: -1,
+    top: spacing.md,
+    bottom: spacing.md,
+    width: 1,
+    backgroundColor: colors.inputBorder,
+    opacity: 0.5,
+  },
   label: { fontSize: 15 },
 }));

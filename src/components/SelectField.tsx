@@ -21,7 +21,7 @@ interface SelectFieldProps<Value extends string> extends FieldProps {
 
 /**
  * Looks like a text field and opens the platform's picker. On iOS that is a wheel, which expands
- * under the field. On Android it is a dropdown, which lies over the field and takes its taps.
+ * under the field. On Android it is a dropdown, which lies invisibly over the field.
  */
 export function SelectField<Value extends string>({
   options,
@@ -102,6 +102,13 @@ const useStyles = createStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   // TalkBack skips a view whose opacity is exactly 0.
-  dropdown: { position: 'absolute', width: '100%', height: '100%', opacity: 0.001 },
+  dropdown: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    opacity: 0.001,
+  },
   wheelItem: { color: colors.text },
 }));

@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durationsMs, spacing } from '@/theme';
+import { durationsMs, spacing, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { useConfirm } from './dialog/useConfirm';
 import { IconButton } from './IconButton';
@@ -44,6 +44,7 @@ function PresentedSheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const { scrim } = usePalette();
   const confirm = useConfirm();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
@@ -77,12 +78,14 @@ function PresentedSheet({
       <BottomSheetBackdrop
         {...backdropProps}
         accessible={false}
+        style={[backdropProps.style, { backgroundColor: scrim }]}
+        opacity={1}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
       />
     ),
-    [hasUnsavedChanges],
+    [hasUnsavedChanges, scrim],
   );
 
   return (

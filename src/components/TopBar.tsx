@@ -40,6 +40,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, marginRight: spacing.sm },
   trailing: {
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

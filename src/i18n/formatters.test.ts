@@ -12,6 +12,10 @@ it('formats a date in both languages', () => {
   expect(italian.formatLongDate('1931-03-14')).toBe('14 marzo 1931');
 });
 
+it('keeps a day and its short month on one line', () => {
+  expect(italian.formatDayAndMonth('2027-01-06')).toBe('6\u00A0gen');
+});
+
 it('starts an Italian weekday with a capital', () => {
   expect(italian.formatWeekdayDate('2027-01-08')).toBe('Venerdì 8 gennaio');
 });

@@ -3,6 +3,8 @@ import type { FontFamily } from './fontAssets';
 
 /** The system's font scale is followed up to this factor. */
 export const MAX_FONT_MULTIPLIER = 2;
+/** The limit for a title, which is large already, and for a caption in an area of fixed size. */
+export const REDUCED_FONT_MULTIPLIER = 1.3;
 
 // Line heights are explicit because their defaults differ between Android manufacturers.
 const variantStyles = {

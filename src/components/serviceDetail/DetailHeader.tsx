@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ServiceRecord } from '@/db/serviceRecord';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { formatFullName } from '@/shared/model/serviceContent';
 import type { DisplayStatus } from '@/shared/model/status';
-import { useRuleSet } from '@/startup/runtimeHooks';
+import { useIsOnline, useRuleSet } from '@/startup/runtimeHooks';
 import { useNow } from '@/startup/useNow';
 import { spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Notice } from '../Notice';
-import { NextStepLine } from '../queue/NextStepLine';
+import { useNextStepText } from '../queue/useNextStepText';
 import { ScreenTitle } from '../ScreenTitle';
 import { StatusBadge } from '../StatusBadge';
 
@@ -19,13 +18,23 @@ export interface DetailHeaderProps {
   copy: OfficeCopy;
   isCached: boolean;
   status: DisplayStatus;
-  unsentEdit: ServiceRecord | null;
+  /** The `localId` of this device's unsent edit. */
+  unsentEditId: string | null;
+  onReload: () => Promise<void>;
 }
 
-export function DetailHeader({ copy, isCached, status, unsentEdit }: DetailHeaderProps): ReactNode {
+export function DetailHeader({
+  copy,
+  isCached,
+  status,
+  unsentEditId,
+  onReload,
+}: DetailHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { formatTimeAgo } = useFormatters(useRuleSet(copy.homeId).timeZone);
+  const isOnline = useIsOnline();
   const now = useNow();
+  const nextStep = useNextStepText(unsentEditId);
   return (
     <>
       <ScreenTitle
@@ -38,18 +47,20 @@ export function DetailHeader({ copy, isCached, status, unsentEdit }: DetailHeade
           {t('serviceDetail.updated', { timeAgo: formatTimeAgo(copy.updatedAt, now) })}
         </AppText>
       </View>
-      {unsentEdit && (
-        <>
-          <NextStepLine localId={unsentEdit.localId} variant="long" />
-          <Notice tone="accent" message={t('serviceDetail.unsentEdit')} />
-        </>
+      {unsentEditId !== null && (
+        <Notice
+          tone="accent"
+          icon={nextStep?.icon}
+          title={t('serviceDetail.unsentEditTitle')}
+          message={nextStep?.long ?? t('serviceDetail.unsentEditMessage')}
+        />
       )}
       {isCached && (
         <Notice
-          tone="warning"
           icon="cloud-offline-outline"
           title={t('serviceDetail.cachedTitle')}
           message={t('serviceDetail.cachedMessage')}
+          action={isOnline ? { label: t('common.retry'), onPress: onReload } : undefined}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { ServiceRecord } from '@/db/serviceRecord';
 import { createDraftFromContent } from '@/intake/draft/createDraft';
 import type { OfficeCopy } from '@/shared/contract/services';
@@ -42,6 +43,7 @@ export function EditButton({ copy, unsentEdit }: EditButtonProps): ReactNode {
     return (
       <Button
         variant="tonal"
+        style={styles.button}
         icon={isEditable ? 'create-outline' : 'eye-outline'}
         label={t(isEditable ? 'serviceDetail.continueEditing' : 'serviceDetail.viewChanges')}
         onPress={() => openWizard(unsentEdit.localId)}
@@ -52,9 +54,12 @@ export function EditButton({ copy, unsentEdit }: EditButtonProps): ReactNode {
   return (
     <Button
       variant="tonal"
+      style={styles.button}
       icon="create-outline"
       label={t('common.edit')}
       onPress={() => startEdit(copy)}
     />
   );
 }
+
+const styles = StyleSheet.create({ button: { flexShrink: 1 } });

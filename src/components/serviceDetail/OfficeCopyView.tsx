@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRuleSet } from '@/startup/runtimeHooks';
 import { spacing, useLayout } from '@/theme';
@@ -10,8 +10,11 @@ import { StepReview } from '../summary/StepReview';
 import { DetailHeader, type DetailHeaderProps } from './DetailHeader';
 import { DocumentList } from './DocumentList';
 
-/** Starts with the funeral and the people to call, which staff on their way need first. */
-export function OfficeCopyView(props: DetailHeaderProps): ReactNode {
+/**
+ * Starts with the funeral and the person to call, which staff on their way need first. It is
+ * memoised because the screen stays mounted under the wizard, where every autosave re-renders it.
+ */
+export const OfficeCopyView = memo(function OfficeCopyView(props: DetailHeaderProps): ReactNode {
   const { isWide } = useLayout();
   const { homeId, remoteId, version, content } = props.copy;
   const review = { content, ruleSet: useRuleSet(homeId), mediaSource: { homeId, remoteId } };
@@ -36,7 +39,7 @@ export function OfficeCopyView(props: DetailHeaderProps): ReactNode {
       </View>
     </ScreenScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wideContent: { maxWidth: 1200, paddingHorizontal: spacing.xl },

@@ -22,7 +22,13 @@ export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNo
         <EditButton copy={available?.copy ?? null} unsentEdit={unsentEdit} />
       </TopBar>
       {available ? (
-        <OfficeCopyView {...available} status={status} unsentEdit={unsentEdit} />
+        <OfficeCopyView
+          copy={available.copy}
+          isCached={available.isCached}
+          status={status}
+          unsentEditId={unsentEdit?.localId ?? null}
+          onReload={officeCopy.reload}
+        />
       ) : (
         <ScreenScrollView>
           <UnavailableState officeCopy={officeCopy} />

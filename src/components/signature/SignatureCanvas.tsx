@@ -1,25 +1,31 @@
 import { Canvas } from '@shopify/react-native-skia';
 import { type ReactNode, useMemo } from 'react';
-import { type AccessibilityProps, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 import type { InkStore } from '@/intake/signature/inkStore';
-import { createStyles, radii, signatureColors, spacing, ThemeProvider } from '@/theme';
+import {
+  createStyles,
+  radii,
+  REDUCED_FONT_MULTIPLIER,
+  signatureColors,
+  spacing,
+  ThemeProvider,
+} from '@/theme';
+import { FieldMessage, type FieldMessageProps } from '../FieldMessage';
 import { InkPath } from './InkPath';
 
-interface SignatureCanvasProps extends AccessibilityProps {
+interface SignatureCanvasProps {
   inkStore: InkStore;
-  /** The caption under the signature line. */
-  children: ReactNode;
+  /** The accessible name. */
+  label: string;
+  /** Shown under the signature line. */
+  caption: FieldMessageProps;
 }
 
 export const rotatedStyle = { transform: [{ rotate: '180deg' }] };
 
-export function SignatureCanvas({
-  inkStore,
-  children,
-  ...accessibilityProps
-}: SignatureCanvasProps): ReactNode {
+export function SignatureCanvas({ inkStore, label, caption }: SignatureCanvasProps): ReactNode {
   const styles = useStyles();
   const { strokes, isRotated, startStroke, extendStroke, resizeCanvas } = useStore(inkStore);
 
@@ -46,11 +52,14 @@ export function SignatureCanvas({
           resizeCanvas({ width: layout.width, height: layout.height })
         }
         style={styles.frame}
-        {...accessibilityProps}
+        accessibilityLabel={label}
+        accessibilityHint={caption.text}
       >
         <View style={[styles.drawing, isRotated && rotatedStyle]}>
           <View style={styles.caption}>
-            <ThemeProvider preference="light">{children}</ThemeProvider>
+            <ThemeProvider preference="light">
+              <FieldMessage {...caption} maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER} />
+            </ThemeProvider>
           </View>
           <Canvas style={styles.canvas}>
             {strokes.map((stroke, index) => (

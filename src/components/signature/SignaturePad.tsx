@@ -15,7 +15,7 @@ import { useNow } from '@/startup/useNow';
 import { spacing } from '@/theme';
 import { Button } from '../Button';
 import { useConfirm } from '../dialog/useConfirm';
-import { FieldMessage } from '../FieldMessage';
+import type { FieldMessageProps } from '../FieldMessage';
 import { ModalFrame } from '../ModalFrame';
 import { PadHeader } from './PadHeader';
 import { PadLayout } from './PadLayout';
@@ -77,17 +77,11 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
   }
 
   const timestamp = createFormatters(t, language, ruleSet.timeZone).formatDateTime(now);
-  const caption = failure
-    ? t(`signature.${failure}`)
-    : `${t('signature.signAboveLine')} · ${timestamp}`;
+  const caption: FieldMessageProps = failure
+    ? { tone: 'error', text: t(`signature.${failure}`) }
+    : { tone: 'hint', text: `${t('signature.signAboveLine')} · ${timestamp}` };
   const canvas = (
-    <SignatureCanvas
-      inkStore={inkStore}
-      accessibilityLabel={t('signature.canvas')}
-      accessibilityHint={caption}
-    >
-      <FieldMessage tone={failure ? 'error' : 'hint'} text={caption} />
-    </SignatureCanvas>
+    <SignatureCanvas inkStore={inkStore} label={t('signature.canvas')} caption={caption} />
   );
   const buttons = (
     <>

@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { WizardStep } from '@/shared/model/steps';
 import type { RuleSet } from '@/shared/rules/ruleSet';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Card } from '../Card';
+import { IconButton } from '../IconButton';
 import type { MediaSource } from './useMediaBytes';
 
 /** What every section of a review takes. */
@@ -50,13 +51,7 @@ export function ReviewCard({
           <AppText variant="bodyStrong">{headline}</AppText>
         </View>
         {onEdit ? (
-          <Button
-            variant="text"
-            label={t('common.edit')}
-            accessibilityLabel={t('summary.editSection', { section: stepName })}
-            onPress={() => onEdit(step)}
-            style={styles.editButton}
-          />
+          <EditStepButton stepName={stepName} onPress={() => onEdit(step)} />
         ) : (
           readOnlyAction
         )}
@@ -70,6 +65,34 @@ export function ReviewCard({
           ),
       )}
     </Card>
+  );
+}
+
+function EditStepButton({
+  stepName,
+  onPress,
+}: {
+  stepName: string;
+  onPress: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const label = t('summary.editSection', { section: stepName });
+  return useLayout().isCompact ? (
+    <IconButton
+      variant="filled"
+      icon="create-outline"
+      color="accent"
+      label={label}
+      onPress={onPress}
+    />
+  ) : (
+    <Button
+      variant="text"
+      label={t('common.edit')}
+      accessibilityLabel={label}
+      onPress={onPress}
+      style={styles.editButton}
+    />
   );
 }
 

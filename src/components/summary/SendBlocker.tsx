@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
 import { isBlockingIssue } from '@/shared/rules/issue';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
-import { spacing } from '@/theme';
+import { REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
 import { Button } from '../Button';
 import { FieldMessage } from '../FieldMessage';
 import { useDraft, useDraftActions } from '../wizard/draftContext';
@@ -16,9 +16,11 @@ export function SendBlocker(): ReactNode {
   const language = useLanguage();
   const { openField } = useDraftActions();
   const issues = useDraft((state) => state.evaluation.issues);
+  const hasConflict = useDraft((state) => state.hasConflict);
   const errors = listErrorsToFix(issues);
   const firstIssue = errors[0] ?? issues.find(isBlockingIssue);
 
+  if (hasConflict) return <Reason text={t('summary.sendBlockedByConflict')} />;
   if (!firstIssue) return null;
   const reason =
     errors.length > 0
@@ -27,7 +29,7 @@ export function SendBlocker(): ReactNode {
   return (
     <View style={styles.row}>
       <View style={styles.reason}>
-        <FieldMessage tone="hint" icon="information-circle-outline" text={reason} />
+        <Reason text={reason} />
       </View>
       <Button
         variant="text"
@@ -35,6 +37,17 @@ export function SendBlocker(): ReactNode {
         onPress={() => openField(firstIssue.field)}
       />
     </View>
+  );
+}
+
+function Reason({ text }: { text: string }): ReactNode {
+  return (
+    <FieldMessage
+      tone="hint"
+      icon="information-circle-outline"
+      text={text}
+      maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}
+    />
   );
 }
 

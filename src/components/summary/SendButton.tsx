@@ -13,7 +13,9 @@ export function SendButton(): ReactNode {
   const { playLightHaptic } = useDependencies();
   const { send } = useDraftActions();
   const showAlert = useAlert();
-  const isBlocked = useDraft((state) => state.evaluation.issues.some(isBlockingIssue));
+  const isBlocked = useDraft(
+    (state) => state.hasConflict || state.evaluation.issues.some(isBlockingIssue),
+  );
 
   async function handleSend(): Promise<void> {
     if (!(await send()))

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { ServiceContent } from '@/shared/model/serviceContent';
 import { keepSignaturesCurrent } from '@/shared/rules/signers';
+import type { ScriptedAnswerInput } from '../../../dev/standIn/scriptedAnswers';
 import { seedQueuedService } from '../../../test/support/app/seedServices';
 import {
   addSignature,
@@ -28,7 +29,27 @@ async function renderSummary(content: ServiceContent = createSignedContent()) {
   return app;
 }
 
+async function renderReturnedService(answer: ScriptedAnswerInput) {
+  let localId = '';
+  const app = await renderApp({
+    services: [],
+    async prepare({ server, runtime, getUserRuntime }) {
+      server.setNextAnswer(answer);
+      localId = await seedQueuedService(getUserRuntime());
+      await runtime.runSync();
+    },
+  });
+  await app.restart(`/wizard/${localId}`);
+}
+
 describe('issues', () => {
+  it('disables Send after "Changed at office"', async () => {
+    await renderReturnedService({ answer: 409 });
+
+    expect(await screen.findByText("Reload the office's version before sending")).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  });
+
   it('opens and focuses the field of an error', async () => {
     await renderSummary(createSignedContent({ 'principal.phone': '12' }));
 
@@ -47,19 +68,11 @@ describe('issues', () => {
   it("shows the office's message about a field that the app lacks, without its path", async () => {
     const field = 'funeral.hearsePlate';
     const message = 'Add the plate of the hearse';
-    let localId = '';
-    const app = await renderApp({
-      async prepare({ server, runtime, getUserRuntime }) {
-        server.setNextAnswer({
-          answer: 422,
-          errors: [{ field, step: 'funeral', code: 'required', message, origin: 'office' }],
-        });
-        localId = await seedQueuedService(getUserRuntime());
-        await runtime.runSync();
-      },
-    });
+    const errors = [
+      { field, step: 'funeral', code: 'required', message, origin: 'office' } as const,
+    ];
 
-    await app.restart(`/wizard/${localId}`);
+    await renderReturnedService({ answer: 422, errors });
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.queryByText(/hearsePlate/)).not.toBeOnTheScreen();

@@ -1,8 +1,8 @@
 export const serviceDetail = {
   reference: 'Service {{reference}}',
   updated: 'Updated {{timeAgo}}',
-  unsentEdit:
-    "You have changes on this device that haven't been sent. This is the office's version.",
+  unsentEditTitle: "Your edit isn't shown here yet",
+  unsentEditMessage: "It is a draft on this device. Send it to update the office's version.",
   continueEditing: 'Continue editing',
   viewChanges: 'View changes',
   cachedTitle: 'Saved copy',

@@ -3,8 +3,9 @@ import type { serviceDetail as en } from '../en/serviceDetail';
 export const serviceDetail: typeof en = {
   reference: 'Servizio {{reference}}',
   updated: 'Aggiornato {{timeAgo}}',
-  unsentEdit:
-    "Su questo dispositivo ci sono modifiche non inviate. Questa è la versione dell'ufficio.",
+  unsentEditTitle: 'Qui non vedi la tua modifica',
+  unsentEditMessage:
+    "È una bozza su questo dispositivo. Inviala per aggiornare la versione dell'ufficio.",
   continueEditing: 'Continua la modifica',
   viewChanges: 'Vedi le modifiche',
   cachedTitle: 'Copia salvata',

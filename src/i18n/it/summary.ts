@@ -18,6 +18,7 @@ export const summary: typeof en = {
   send: 'Invia',
   sendBlockedByErrors_one: "Un errore blocca l'invio",
   sendBlockedByErrors_other: "{{count}} errori bloccano l'invio",
+  sendBlockedByConflict: "Prima di inviare, ricarica la versione dell'ufficio",
   fixNow: 'Correggi',
   signNow: 'Firma ora',
   sendFailedTitle: 'Servizio non messo in coda',
