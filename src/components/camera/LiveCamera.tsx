@@ -24,7 +24,7 @@ export interface LiveCameraProps {
   eyebrow: string;
   title: string;
   hint: string;
-  /** Why the last photo was refused. */
+  /** Why the last photo was refused. It replaces `hint`. */
   warning?: { title: string; message: string };
   /** Drawn over the live picture. */
   overlay?: ReactNode;
@@ -99,9 +99,19 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
           <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
             {props.title}
           </AppText>
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
-            {props.hint}
-          </AppText>
+          {warning ? (
+            <View style={[styles.warning, isPending && styles.outdated]}>
+              <Notice tone="warning" {...warning} />
+            </View>
+          ) : (
+            <AppText
+              variant="caption"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
+            >
+              {props.hint}
+            </AppText>
+          )}
         </View>
         <View style={styles.viewfinder}>
           <camera.Viewfinder
@@ -113,11 +123,6 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
             onError={markFailed}
           />
           {props.overlay}
-          {warning && !isPending && (
-            <View style={styles.warning}>
-              <Notice tone="warning" {...warning} />
-            </View>
-          )}
         </View>
         <View style={styles.controls}>
           <View style={styles.sideAction}>
@@ -139,12 +144,12 @@ const useStyles = createStyles((colors) => ({
   instructions: { gap: 2 },
   viewfinder: {
     flex: 1,
-    justifyContent: 'flex-end',
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  warning: { margin: spacing.md },
+  warning: { marginTop: spacing.sm },
+  outdated: { opacity: 0.4 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   sideAction: { flex: 1 },
 }));

@@ -37,7 +37,7 @@ export function BirthDateNote({ person, item, onChange }: BirthDateNoteProps): R
       {item.dateChoices.map((date) => (
         <Chip
           key={date}
-          label={[formatNumericDate(date), formatAge(date)].filter(Boolean).join(' · ')}
+          label={[date.slice(0, 4), formatAge(date)].filter(Boolean).join(' · ')}
           selected={date === birthDate}
           onPress={() => onChange(formatNumericDate(date))}
         />

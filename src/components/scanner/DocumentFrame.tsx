@@ -28,8 +28,7 @@ export function DocumentFrame(): ReactNode {
       }
     >
       {width > 0 && (
-        <View style={{ width, aspectRatio: CARD_ASPECT_RATIO }}>
-          <View style={styles.outline} />
+        <View style={[styles.frame, { width }]}>
           {cornerStyles.map((cornerStyle, cornerIndex) => (
             <View key={cornerIndex} style={[styles.corner, cornerStyle]} />
           ))}
@@ -41,13 +40,11 @@ export function DocumentFrame(): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   container: { alignItems: 'center', justifyContent: 'center' },
-  outline: {
-    flex: 1,
-    margin: 1,
-    borderWidth: 1,
-    borderColor: colors.text,
+  frame: {
+    aspectRatio: CARD_ASPECT_RATIO,
     borderRadius: radii.card,
-    opacity: 0.5,
+    // A shadow with no blur dims the picture outside the frame.
+    boxShadow: `0 0 0 1000px ${colors.background}73`,
   },
   corner: {
     position: 'absolute',

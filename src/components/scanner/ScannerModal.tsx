@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScanStep } from '@/scanner/scanFlow';
 import type { PersonRole } from '@/shared/model/serviceContent';
-import { useConfirm } from '../dialog/useConfirm';
+import { useConfirmDiscard } from '../dialog/useConfirmDiscard';
 import { ModalFrame } from '../ModalFrame';
 import { DocumentCapture } from './DocumentCapture';
 import { ScanReview } from './ScanReview';
@@ -13,23 +12,9 @@ interface ScannerModalProps {
 }
 
 export function ScannerModal({ person, onClose }: ScannerModalProps): ReactNode {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
   const [step, setStep] = useState<ScanStep>({ name: 'front' });
   const [hasCorrections, setHasCorrections] = useState(false);
-
-  async function confirmDiscard(): Promise<boolean> {
-    return (
-      !hasCorrections ||
-      confirm({
-        title: t('common.unsavedChanges.title'),
-        message: t('common.unsavedChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      })
-    );
-  }
+  const confirmDiscard = useConfirmDiscard(hasCorrections);
 
   async function requestClose(): Promise<void> {
     if (await confirmDiscard()) onClose();

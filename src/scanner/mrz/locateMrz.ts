@@ -17,13 +17,22 @@ export interface MrzParts {
   nameText: string;
 }
 
+/** The row of the dates, split at the sex. */
+interface DateRow {
+  rowIndex: number;
+  before: string;
+  sex: string;
+  after: string;
+}
+
 const DATE_LENGTH = 7;
 const STATE_LENGTH = 3;
 const STATE_INDEX = 2;
 /** The index of the sex is 7 in a zone of three rows and 20 in one of two, give or take errors. */
 const SEX_INDEXES = [7, 20, 6, 8, 9, 10, 18, 19, 21, 22, 23];
 const MAX_THREE_ROW_SEX_INDEX = 10;
-const MIN_DATE_DIGIT_COUNT = 9;
+/** One whole date and the sex: fillers can stand for an unknown birth date, or for no expiry. */
+const MIN_DATE_ROW_SCORE = 10;
 
 /** A row has no filler when it is full, or when every filler is misread as a letter. */
 export function isMrzRow(text: string): boolean {
@@ -44,24 +53,26 @@ function removeSpaces(text: string): string {
   return text.replaceAll(' ', '');
 }
 
+/** Counts the digits where the dates belong. An M or an F between them counts as three more. */
+function scoreDateRow({ before, sex, after }: DateRow): number {
+  if (!/\D/.test(sex)) return 0;
+  const dateText = before.slice(-DATE_LENGTH) + after.slice(0, DATE_LENGTH);
+  return countDigits(dateText.replaceAll('O', '0')) + (/[MF]/.test(sex) ? 3 : 0);
+}
+
 /** Finds the one pattern that every format has: birth date, sex and expiry date. */
-function findDateRow(
-  rows: string[],
-): { rowIndex: number; before: string; sex: string; after: string } | undefined {
+function findDateRow(rows: string[]): DateRow | undefined {
   const candidates = rows.map(removeSpaces).flatMap((row, rowIndex) =>
-    SEX_INDEXES.map((sexIndex) => {
-      const before = row.slice(0, sexIndex);
-      const after = row.slice(sexIndex + 1);
-      const dateText = before.slice(-DATE_LENGTH) + after.slice(0, DATE_LENGTH);
-      const digitCount = countDigits(dateText.replaceAll('O', '0'));
-      return { rowIndex, before, sex: row.charAt(sexIndex), after, digitCount };
-    }),
+    SEX_INDEXES.map((sexIndex) => ({
+      rowIndex,
+      before: row.slice(0, sexIndex),
+      sex: row.charAt(sexIndex),
+      after: row.slice(sexIndex + 1),
+    })),
   );
   return maxBy(
-    candidates.filter(
-      ({ sex, digitCount }) => /\D/.test(sex) && digitCount >= MIN_DATE_DIGIT_COUNT,
-    ),
-    ({ sex, digitCount }) => digitCount + (/[MF]/.test(sex) ? 2 : 0),
+    candidates.filter((row) => scoreDateRow(row) >= MIN_DATE_ROW_SCORE),
+    scoreDateRow,
   );
 }
 

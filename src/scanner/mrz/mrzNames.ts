@@ -54,7 +54,8 @@ function listInterpretations(nameText: string): FullName[] {
     !/([A-Z])\1\1/.test(nameText);
   return names.flatMap((name) => {
     const trimmed = { ...name, firstName: name.firstName.replace(TRAILING_FILLERS_PATTERN, '') };
-    return isPaddingClean ? [name, trimmed] : [trimmed, name];
+    const withoutFinalK = { ...name, firstName: trimmed.firstName.replace(/K$/, '') };
+    return isPaddingClean ? [name, trimmed] : [trimmed, name, withoutFinalK];
   });
 }
 

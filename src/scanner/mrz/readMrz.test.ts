@@ -166,6 +166,13 @@ describe('valid MRZs', () => {
     expect(parseRows(numberRow, dateRow.replace('F', character), nameRow).sex).toBe('X');
   });
 
+  it('reads a card with no expiry', () => {
+    expect(parseRows(numberRow, dateRow.replace(/F\d{7}/, 'F<<<<<<0'), nameRow)).toEqual({
+      ...expectedValues,
+      expiryDate: undefined,
+    });
+  });
+
   it('leaves out a birth date with an unknown day and month', () => {
     expect(parseRows(numberRow, appendCheckDigit('31<<<<') + dateRow.slice(7), nameRow)).toEqual({
       ...expectedValues,

@@ -17,8 +17,9 @@ const NAMED_MONTH_DATE_PATTERN = new RegExp(
   `(?<!\\w)(${DIGIT}{1,2}) ?([\\p{L}0][\\p{L}015/|. ]{2,18}?) ?${YEAR}`,
   'gu',
 );
+/** One of its two slashes can be misread or missing. */
 const SHORT_DATE_PATTERN = new RegExp(
-  `(?<!\\d)(${DIGIT}{2}) ?[/17Il|] ?(${DIGIT}{2}) ?[/17Il|] ?(${DIGIT}{2})(?!\\d)`,
+  `(?<![\\d/])(?=.{2,6}/)(${DIGIT}{2}) ?[/17Il|]? ?(${DIGIT}{2}) ?[/17Il|]? ?(${DIGIT}{2})(?![\\d/])`,
 );
 
 /** A passport names the month twice, as in `LUG/JUL`, and its slash is often read as a letter. */

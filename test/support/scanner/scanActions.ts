@@ -1,0 +1,30 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import type { DocumentLines } from '../../../dev/sampleCards/documentData';
+import type { FakeImage } from '../../fakes/fakeTemporaryImages';
+import type { TestApp } from '../renderApp';
+
+/** Waits for the camera, and presses its shutter. The photo shows `capture`. */
+export async function takePhoto(
+  { dependencies, runtime }: TestApp,
+  capture: Partial<FakeImage> | Error = {},
+) {
+  dependencies.camera.queueCaptures(capture);
+  fireEvent.press(
+    await screen.findByRole('button', {
+      name: runtime.i18n.t('camera.takePhoto'),
+      disabled: false,
+    }),
+  );
+}
+
+/** Opens the scanner, photographs each side that has lines, and resolves on the review. */
+export async function scanDocument(app: TestApp, { frontLines, backLines }: DocumentLines) {
+  const { t } = app.runtime.i18n;
+  fireEvent.press(await screen.findByRole('button', { name: t('scanner.scanId') }));
+  await takePhoto(app, { lines: frontLines });
+  if (backLines.length > 0) {
+    await screen.findByText(t('scanner.back.title'));
+    await takePhoto(app, { lines: backLines });
+  }
+  await screen.findByText(t('scanner.review.title'));
+}
