@@ -18,7 +18,6 @@ export function getFocusedInputLabel() {
 /** Replaces the text of a field, and leaves the field. */
 export function typeInField(label: string, text: string) {
   const input = getInput(label);
-  fireEvent(input, 'focus');
   fireEvent.changeText(input, text);
   fireEvent(input, 'blur');
 }

@@ -38,7 +38,7 @@ describe('messages', () => {
     fireEvent.changeText(getInput('Tax code'), 'FRR');
     expect(screen.queryByText(TAX_CODE_ERROR)).toBeNull();
     fireEvent(getInput('Tax code'), 'blur');
-    expect(screen.getByText(TAX_CODE_ERROR)).toBeVisible();
+    expect(await screen.findByText(TAX_CODE_ERROR)).toBeVisible();
   });
 
   it('clears a message as soon as the value is right', async () => {
@@ -132,6 +132,13 @@ describe('optional fields', () => {
     await openStep('deceased', { 'deceased.citizenship': 'Croata' });
     typeInField('Citizenship', '');
     expect(getInput('Citizenship')).toBeVisible();
+  });
+
+  it('clears an optional date and time together', async () => {
+    await openStep('funeral', { 'funeral.transferDateTime': '2027-01-08T08:00:00.000Z' });
+    pressButton('Clear: Transfer date and time');
+    expect(getInput('Transfer date')).toHaveDisplayValue('');
+    expect(getInput('Transfer time')).toHaveDisplayValue('');
   });
 
   it('clears an optional choice', async () => {

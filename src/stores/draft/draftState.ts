@@ -33,7 +33,7 @@ export interface DraftState {
   step: WizardStep;
   /** The steps that the user has been through. Only they report unanswered fields. */
   visitedSteps: WizardStep[];
-  /** The field that `openField` named, until it is in view. */
+  /** The field that `openField` named, until it is in view or its sheet or pad is closed. */
   requestedField: string | null;
   /** What each person's tax code says, while it is valid. */
   taxCodeDetails: Record<PersonRole, TaxCodeDetails | null>;

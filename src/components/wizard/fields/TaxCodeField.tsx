@@ -1,13 +1,15 @@
 import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import { CheckboxRow } from '@/components/CheckboxRow';
-import { FieldFrame } from '@/components/FieldFrame';
 import { FieldMessage, type FieldMessageProps } from '@/components/FieldMessage';
+import { TextField } from '@/components/TextField';
 import type { PersonRole } from '@/shared/model/serviceContent';
 import { useDraft } from '../draftContext';
 import { FieldAnchor } from './FieldAnchor';
+import { FieldRow } from './FieldRow';
 import { TextInputField } from './TextInputField';
 import { useField } from './useField';
 
@@ -39,23 +41,33 @@ export function TaxCodeField({ person }: { person: PersonRole }): ReactNode {
   const isValid = useDraft((state) => state.taxCodeDetails[person] !== null);
   const hint = useAutofillHint(person);
 
-  const checkbox = (
-    <>
-      <CheckboxRow
-        label={noTaxCode.label}
-        checked={noTaxCode.value}
-        onChange={noTaxCode.setValue}
-      />
-      {noTaxCode.message && <FieldMessage {...noTaxCode.message} />}
-    </>
+  // It has the height of the input, so that the checkbox does not move under the finger.
+  const disabledInput = (
+    <View aria-hidden style={styles.disabledInput}>
+      <TextField label={t(`fields.${person}.taxCode`)} value="" readOnly />
+    </View>
   );
-  return noTaxCode.value ? (
+  return (
     <FieldAnchor field={`${person}.hasNoTaxCode`} size="long">
-      <FieldFrame label={t(`fields.${person}.taxCode`)}>{checkbox}</FieldFrame>
+      <FieldRow>
+        {noTaxCode.value ? (
+          disabledInput
+        ) : (
+          <TextInputField path={`${person}.taxCode`} hint={hint} />
+        )}
+      </FieldRow>
+      {!isValid && (
+        <CheckboxRow
+          label={noTaxCode.label}
+          checked={noTaxCode.value}
+          onChange={noTaxCode.setValue}
+        />
+      )}
+      {noTaxCode.message && <FieldMessage {...noTaxCode.message} />}
     </FieldAnchor>
-  ) : (
-    <TextInputField path={`${person}.taxCode`} hint={hint}>
-      {!isValid && checkbox}
-    </TextInputField>
   );
 }
+
+const styles = StyleSheet.create({
+  disabledInput: { flex: 1, opacity: 0.4, pointerEvents: 'none' },
+});

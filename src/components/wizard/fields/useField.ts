@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import type { FieldMessageProps } from '@/components/FieldMessage';
@@ -11,6 +11,8 @@ import type { Issue } from '@/shared/rules/issue';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
 import { useDraft, useDraftActions } from '../draftContext';
 
+/** The tap that leaves a field must end before a message moves its target. */
+const MESSAGE_DELAY_MS = 250;
 const missingAnswerCodes: Issue['code'][] = ['required', 'date_missing', 'time_missing'];
 
 interface Field<Path extends FieldPath> {
@@ -52,6 +54,13 @@ export function useField<Path extends FieldPath>(path: Path): Field<Path> {
   );
   const officeError = useDraft((state) => state.officeErrors.find(({ field }) => field === path));
   const [focus, setFocus] = useState<FocusState>({ phase: 'untouched' });
+  const [isBlurred, setIsBlurred] = useState(false);
+
+  useEffect(() => {
+    if (!isBlurred) return;
+    const timerId = setTimeout(() => setFocus({ phase: 'left' }), MESSAGE_DELAY_MS);
+    return () => clearTimeout(timerId);
+  }, [isBlurred]);
 
   const visibleIssue = issue && isIssueVisible(issue, focus, isStepVisited) ? issue : null;
   const issueMessage = visibleIssue && {
@@ -66,7 +75,10 @@ export function useField<Path extends FieldPath>(path: Path): Field<Path> {
     message: officeError ? toOfficeMessage(officeError) : issueMessage,
     value,
     setValue: (nextValue) => setFields({ [path]: nextValue }),
-    onFocus: () => setFocus({ phase: 'focused', codeAtFocus: issue?.code }),
-    onBlur: () => setFocus({ phase: 'left' }),
+    onFocus: () => {
+      setIsBlurred(false);
+      setFocus({ phase: 'focused', codeAtFocus: issue?.code });
+    },
+    onBlur: () => setIsBlurred(true),
   };
 }

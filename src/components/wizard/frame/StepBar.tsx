@@ -46,7 +46,12 @@ export function StepBar(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { ...readableColumn, flexDirection: 'row', paddingHorizontal: spacing.lg - 2 },
+  bar: {
+    ...readableColumn,
+    flexDirection: 'row',
+    paddingHorizontal: spacing.lg - 2,
+    paddingBottom: spacing.xs,
+  },
   segment: {
     flex: 1,
     alignItems: 'center',

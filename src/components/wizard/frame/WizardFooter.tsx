@@ -6,6 +6,7 @@ import { FooterBar } from '@/components/FooterBar';
 import { SendBlocker } from '@/components/summary/SendBlocker';
 import { SendButton } from '@/components/summary/SendButton';
 import { getAdjacentStep } from '@/intake/form/stepProgress';
+import type { WizardStep } from '@/shared/model/steps';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { useLayout } from '@/theme';
 import { useDraft, useDraftActions } from '../draftContext';
@@ -21,36 +22,42 @@ export function WizardFooter(): ReactNode {
   const previousStep = getAdjacentStep(step, -1);
   const nextStep = getAdjacentStep(step, 1);
 
-  // The second tap of a double tap on Next would skip a step, or land on Send.
+  // The second tap of a double tap would skip a step, or land on Send.
   const [isIgnoringTaps, setIsIgnoringTaps] = useState(false);
   useEffect(() => {
     if (isIgnoringTaps)
       return clock.startTimer(() => setIsIgnoringTaps(false), DOUBLE_TAP_INTERVAL_MS);
   }, [clock, isIgnoringTaps]);
 
+  function changeStep(targetStep: WizardStep): void {
+    setIsIgnoringTaps(true);
+    goToStep(targetStep);
+  }
+
   return (
-    <FooterBar message={!nextStep && <SendBlocker />}>
-      {previousStep && (
-        <Button variant="neutral" label={t('common.back')} onPress={() => goToStep(previousStep)} />
-      )}
-      <View
-        style={[styles.mainAction, isWide && styles.wideMainAction, isIgnoringTaps && styles.inert]}
-      >
-        {nextStep ? (
+    <View style={isIgnoringTaps && styles.inert}>
+      <FooterBar message={!nextStep && <SendBlocker />}>
+        {previousStep && (
           <Button
-            label={t('common.next')}
-            trailingIcon="arrow-forward"
-            style={styles.nextButton}
-            onPress={() => {
-              setIsIgnoringTaps(true);
-              goToStep(nextStep);
-            }}
+            variant="neutral"
+            label={t('common.back')}
+            onPress={() => changeStep(previousStep)}
           />
-        ) : (
-          <SendButton />
         )}
-      </View>
-    </FooterBar>
+        <View style={[styles.mainAction, isWide && styles.wideMainAction]}>
+          {nextStep ? (
+            <Button
+              label={t('common.next')}
+              trailingIcon="arrow-forward"
+              style={styles.nextButton}
+              onPress={() => changeStep(nextStep)}
+            />
+          ) : (
+            <SendButton />
+          )}
+        </View>
+      </FooterBar>
+    </View>
   );
 }
 

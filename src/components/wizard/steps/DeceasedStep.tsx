@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AddPhotoButton } from '@/components/photo/AddPhotoButton';
 import { PhotoCard } from '@/components/photo/PhotoCard';
 import { ScanIdButton } from '@/components/scanner/ScanIdButton';
@@ -19,12 +20,12 @@ export function DeceasedStep(): ReactNode {
   return (
     <>
       <FieldRow>
-        <FieldCell size="medium">
+        <View style={styles.action}>
           <ScanIdButton person="deceased" />
-        </FieldCell>
-        <FieldCell size="medium">
+        </View>
+        <View style={styles.action}>
           <AddPhotoButton />
-        </FieldCell>
+        </View>
       </FieldRow>
       <PhotoCard />
       <OfficeMessages field="photo" />
@@ -64,3 +65,8 @@ export function DeceasedStep(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The buttons share a line only while neither label would wrap.
+  action: { flexGrow: 1, flexShrink: 1, minWidth: '48%' },
+});
