@@ -9,7 +9,6 @@ interface NoticeProps {
   tone?: Tone;
   icon?: IconName;
   title?: string;
-  /** Follows the title on the same line when both fit. */
   message?: string;
   action?: ButtonAction;
 }
@@ -48,16 +47,12 @@ export function Notice({
         <Icon name={icon} color={foreground} />
         <View style={styles.texts}>
           {title ? (
-            <AppText
-              variant="labelStrong"
-              color={isNeutral ? 'text' : foreground}
-              style={styles.text}
-            >
+            <AppText variant="labelStrong" color={isNeutral ? 'text' : foreground}>
               {title}
             </AppText>
           ) : null}
           {message ? (
-            <AppText variant="caption" color={isNeutral ? 'textMuted' : 'text'} style={styles.text}>
+            <AppText variant="caption" color={isNeutral ? 'textMuted' : 'text'}>
               {message}
             </AppText>
           ) : null}
@@ -85,7 +80,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, paddingTop: 1 },
-  text: { flexShrink: 1 },
+  texts: { flex: 1, gap: 2, paddingTop: 1 },
   action: { flexShrink: 1 },
 });

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
+import { CONTROL_HEIGHT, REDUCED_FONT_MULTIPLIER, spacing, useLayout } from '@/theme';
 import { AppText } from './AppText';
 
 interface ScreenTitleProps {
@@ -11,8 +11,9 @@ interface ScreenTitleProps {
 }
 
 export function ScreenTitle({ title, eyebrow, action }: ScreenTitleProps): ReactNode {
+  const { isTablet } = useLayout();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { paddingTop: isTablet ? spacing.xl : spacing.md }]}>
       <View style={styles.texts}>
         {eyebrow ? <AppText variant="eyebrow">{eyebrow}</AppText> : null}
         <AppText role="heading" variant="title" maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}>
@@ -31,7 +32,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: spacing.sm,
-    paddingTop: spacing.md,
   },
   texts: { flexShrink: 1, minHeight: CONTROL_HEIGHT, justifyContent: 'center' },
 });

@@ -36,8 +36,9 @@ export function TextField({
   const colors = usePalette();
   const themeName = useThemeName();
   const [isFocused, setIsFocused] = useState(false);
+  const text = inputProps.value ?? inputProps.defaultValue;
   // A line height moves the text of an iOS input off its baseline, so it is left out.
-  const { fontFamily, fontSize } = getTextStyle(mono ? 'mono' : 'body', inputProps.value);
+  const { fontFamily, fontSize } = getTextStyle(mono ? 'mono' : 'body', text);
 
   return (
     <FieldFrame label={label} required={required} message={message}>

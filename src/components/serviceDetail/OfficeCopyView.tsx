@@ -10,19 +10,34 @@ import { StepReview } from '../summary/StepReview';
 import { DetailHeader, type DetailHeaderProps } from './DetailHeader';
 import { DocumentList } from './DocumentList';
 
+/** The scroll offset at which the name has left the screen. */
+const TITLE_HEIGHT = 64;
+
+interface OfficeCopyViewProps extends DetailHeaderProps {
+  onTitleHiddenChange: (isHidden: boolean) => void;
+}
+
 /**
  * Starts with the funeral and the person to call, which staff on their way need first. It is
  * memoised because the screen stays mounted under the wizard, where every autosave re-renders it.
  */
-export const OfficeCopyView = memo(function OfficeCopyView(props: DetailHeaderProps): ReactNode {
+export const OfficeCopyView = memo(function OfficeCopyView({
+  onTitleHiddenChange,
+  ...header
+}: OfficeCopyViewProps): ReactNode {
   const { isWide } = useLayout();
-  const { homeId, remoteId, version, content } = props.copy;
+  const { homeId, remoteId, version, content } = header.copy;
   const review = { content, ruleSet: useRuleSet(homeId), mediaSource: { homeId, remoteId } };
   const columnStyle = [styles.sections, isWide && styles.column];
 
   return (
-    <ScreenScrollView contentContainerStyle={isWide && styles.wideContent}>
-      <DetailHeader {...props} />
+    <ScreenScrollView
+      contentContainerStyle={isWide && styles.wideContent}
+      onScroll={({ nativeEvent }) =>
+        onTitleHiddenChange(nativeEvent.contentOffset.y > TITLE_HEIGHT)
+      }
+    >
+      <DetailHeader {...header} />
       <View style={isWide ? styles.columns : styles.sections}>
         <View style={columnStyle}>
           <StepReview step="funeral" {...review} />

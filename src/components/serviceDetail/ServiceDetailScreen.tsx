@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { formatFullName } from '@/shared/model/serviceContent';
 import { ScreenFrame } from '../ScreenFrame';
 import { ScreenScrollView } from '../ScreenScrollView';
 import { TopBar } from '../TopBar';
@@ -15,10 +16,17 @@ export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNo
   const unsentEdit = status === 'sent' ? null : record;
   const officeCopy = useOfficeCopy(remoteId, status);
   const available = officeCopy.value?.kind === 'available' ? officeCopy.value : null;
+  const [isTitleHidden, setIsTitleHidden] = useState(false);
+  const barTitle =
+    available && isTitleHidden ? formatFullName(available.copy.content.deceased) : '';
 
   return (
     <ScreenFrame edges={['top', 'left', 'right', 'bottom']}>
-      <TopBar navigation="back" onNavigate={() => router.canGoBack() && router.back()}>
+      <TopBar
+        title={barTitle}
+        navigation="back"
+        onNavigate={() => router.canGoBack() && router.back()}
+      >
         <EditButton copy={available?.copy ?? null} unsentEdit={unsentEdit} />
       </TopBar>
       {available ? (
@@ -28,6 +36,7 @@ export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNo
           status={status}
           unsentEditId={unsentEdit?.localId ?? null}
           onReload={officeCopy.reload}
+          onTitleHiddenChange={setIsTitleHidden}
         />
       ) : (
         <ScreenScrollView>

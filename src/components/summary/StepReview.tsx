@@ -76,6 +76,6 @@ function EntryRow({ path, label, text }: ReviewEntry): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md },
-  label: { width: '40%', maxWidth: 230, paddingTop: 2 },
-  value: { flex: 1 },
+  label: { flexShrink: 0, width: '40%', maxWidth: 230, paddingTop: 2 },
+  value: { flex: 1, minWidth: 0 },
 });
