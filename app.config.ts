@@ -7,12 +7,6 @@ import { palettes } from './src/theme/palettes';
 
 const APPLICATION_ID = 'app.cipresso.mobile';
 
-// Android's release build blocks plain HTTP, but iOS always allows it on the local network.
-const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
-if (process.env.NODE_ENV === 'production' && /^\s*http:/i.test(serverUrl)) {
-  throw new Error(`A release needs an https address: EXPO_PUBLIC_SERVER_URL=${serverUrl}`);
-}
-
 const permissionPrompts = {
   en: {
     NSCameraUsageDescription:
@@ -106,4 +100,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A function, because Expo first loads this file before it sets `NODE_ENV` and reads `.env`. */
+export default function getConfig(): ExpoConfig {
+  // Android's release build blocks plain HTTP, but iOS always allows it on the local network.
+  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
+  if (process.env.NODE_ENV === 'production' && /^\s*http:/i.test(serverUrl)) {
+    throw new Error(`A release needs an https address: EXPO_PUBLIC_SERVER_URL=${serverUrl}`);
+  }
+  return config;
+}

@@ -1,6 +1,6 @@
+import { asyncNoop, noop } from 'es-toolkit/function';
 import type { Fetch } from '@/device/network';
 import { FIXTURE_NOW } from '../support/fixtures/serviceFixtures';
-import { createFakeBackgroundTask } from './fakeBackgroundTask';
 import { createFakeBrowser } from './fakeBrowser';
 import { createFakeCamera } from './fakeCamera';
 import { createFakeClock } from './fakeClock';
@@ -49,7 +49,7 @@ export function createFakeDevice({
     clock: createFakeClock(now),
     network: createFakeNetwork(sendRequest, isOnline),
     lifecycle: createFakeLifecycle(),
-    backgroundTask: createFakeBackgroundTask(),
+    backgroundTask: { define: noop, schedule: asyncNoop },
     sqlDriver: createFakeSqlDriver(),
     secureStore: createFakeSecureStore(),
     cryptography: nodeCryptography,

@@ -37,8 +37,8 @@ describe('the native projects without the Firebase files', () => {
   });
 
   it('refuse a plain HTTP server address in a release', async () => {
-    const environment = { NODE_ENV: 'production', EXPO_PUBLIC_SERVER_URL: 'http://office.test' };
-    await expect(project.runTool('expo config', environment)).rejects.toThrow('needs an https');
+    const environment = { NODE_ENV: '', EXPO_PUBLIC_SERVER_URL: 'http://office.test' };
+    await expect(project.runTool('expo export', environment)).rejects.toThrow('needs an https');
   });
 
   describe('Android', () => {

@@ -23,7 +23,10 @@ export function createCrashlyticsReporter(): CrashReporter {
   };
 }
 
-/** Wraps the global handler that `getCrashlytics` installs, which uploads messages verbatim. */
+/**
+ * Wraps the global handler that `getCrashlytics` installs, which uploads messages verbatim. Its
+ * rejection tracker needs no wrapper: it watches a Promise polyfill that Hermes does not use.
+ */
 function redactUncaughtErrors(): void {
   const handleError = ErrorUtils.getGlobalHandler();
   ErrorUtils.setGlobalHandler((error, isFatal) => {
