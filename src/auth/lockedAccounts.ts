@@ -14,7 +14,7 @@ const lockedAccountSchema = z.object({
 /** A user whose data is on this device and who cannot open it now. */
 export type LockedAccount = z.infer<typeof lockedAccountSchema>;
 
-export interface LockedAccounts {
+interface LockedAccounts {
   listAccounts(): Promise<LockedAccount[]>;
   addAccount(user: User, details: Pick<LockedAccount, 'reason' | 'unsentCount'>): Promise<void>;
   removeAccount(userId: string): Promise<void>;

@@ -12,7 +12,7 @@ const pendingRequestSchema = z.object({ state: z.string(), codeVerifier: z.strin
 /** The query with which the browser returns to the app. */
 export type SsoCallback = Partial<Record<'state' | 'code' | 'error', string>>;
 
-export interface SingleSignOn {
+interface SingleSignOn {
   /** Opens the provider's page. Resolves to null when the user closes it. */
   openProvider(): Promise<SsoCallback | null>;
   /** Returns the PKCE verifier of the request that has `state`, once, and otherwise null. */

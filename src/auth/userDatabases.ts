@@ -6,7 +6,7 @@ import { toHex } from '@/lib/toHex';
 const KEY_BYTE_COUNT = 32;
 
 /** One SQLCipher database and one random key for each user. Calls must not overlap. */
-export interface UserDatabases {
+interface UserDatabases {
   hasDatabase(userId: string): Promise<boolean>;
   /**
    * Opens or creates the database. Resolves to null when it exists and its key is lost. It stays

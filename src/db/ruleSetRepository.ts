@@ -1,7 +1,7 @@
 import type { RuleSet } from '@/shared/rules/ruleSet';
 import type { RepositoryDependencies } from './repositoryDependencies';
 
-export interface RuleSetRepository {
+interface RuleSetRepository {
   /** Resolves to the rule sets by `homeId`. */
   loadRuleSets(): Promise<Record<string, RuleSet>>;
   saveRuleSet(homeId: string, ruleSet: RuleSet): Promise<void>;

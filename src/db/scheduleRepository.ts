@@ -10,7 +10,7 @@ export interface CachedSchedule {
 
 type ScheduleRow = Omit<CachedSchedule, 'items'> & { homeId: string; items: string };
 
-export interface ScheduleRepository {
+interface ScheduleRepository {
   /** Resolves to the schedules by `homeId`. */
   loadSchedules(): Promise<Record<string, CachedSchedule>>;
   saveSchedule(homeId: string, items: ScheduleItem[], lastDate: string): Promise<void>;

@@ -5,7 +5,7 @@ import { RuntimeContext } from '@/startup/runtimeHooks';
 import { createTestDevice, type TestDevice, type TestDeviceOptions } from './app/createTestDevice';
 import { type DraftSeed, seedDraft } from './app/seedServices';
 
-export const PHONE_WINDOW = { width: 390, height: 844 };
+const PHONE_WINDOW = { width: 390, height: 844 };
 export const TABLET_WINDOW = { width: 1180, height: 820 };
 
 export interface RenderAppOptions extends TestDeviceOptions {

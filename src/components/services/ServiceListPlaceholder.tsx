@@ -12,7 +12,6 @@ export function ServiceListPlaceholder({ list }: { list: ServiceListState }): Re
   const { filter, loadState, officeState } = list;
   const retryAction = { label: t('common.retry'), onPress: list.refreshOffice };
   const reason = list.search.trim() ? 'search' : (filter ?? 'all');
-  const title = t(`serviceList.empty.${reason}.title`);
 
   if (loadState === 'loading') return <LoadingState />;
   if (loadState === 'failed') {
@@ -39,7 +38,7 @@ export function ServiceListPlaceholder({ list }: { list: ServiceListState }): Re
   return (
     <EmptyState
       icon={reason === 'search' ? 'search-outline' : 'folder-open-outline'}
-      title={title}
+      title={t(`serviceList.empty.${reason}.title`)}
       message={t(`serviceList.empty.${reason}.message`)}
     />
   );

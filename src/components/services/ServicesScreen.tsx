@@ -5,16 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ServiceListRow } from '@/db/serviceListRepository';
 import { useFormatters } from '@/i18n/useFormatters';
-import { useCurrentHome, useHomes, useRuleSet } from '@/startup/runtimeHooks';
+import { useCurrentHome, useRuleSet } from '@/startup/runtimeHooks';
 import { useNow } from '@/startup/useNow';
 import { spacing } from '@/theme';
-import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { CardListItem } from '../CardListItem';
 import { readableColumn } from '../readableColumn';
 import { ScreenFrame } from '../ScreenFrame';
 import { ScreenTitle } from '../ScreenTitle';
 import { ContinueDraftBar } from '../shell/ContinueDraftBar';
+import { CurrentHomeLabel } from '../shell/CurrentHomeLabel';
 import { useRefreshControl } from '../shell/useRefreshControl';
 import { OfficeListStatus } from './OfficeListStatus';
 import { ServiceFilterChips } from './ServiceFilterChips';
@@ -27,7 +27,6 @@ import { useServiceList } from './useServiceList';
 export function ServicesScreen(): ReactNode {
   const { t } = useTranslation();
   const home = useCurrentHome();
-  const hasSeveralHomes = useHomes().length > 1;
   const { formatRecentTime } = useFormatters(useRuleSet(home.id).timeZone);
   const now = useNow();
   const list = useServiceList();
@@ -44,10 +43,8 @@ export function ServicesScreen(): ReactNode {
   return (
     <ScreenFrame>
       <View style={styles.header}>
-        <View>
-          <ScreenTitle title={t('shell.tabs.services')} action={<Button {...newServiceAction} />} />
-          {hasSeveralHomes && <AppText variant="eyebrow">{home.name}</AppText>}
-        </View>
+        <ScreenTitle title={t('shell.tabs.services')} action={<Button {...newServiceAction} />} />
+        <CurrentHomeLabel />
         <ServiceSearchField value={search} onChange={list.setSearch} />
       </View>
       <ServiceFilterChips selectedFilter={filter} onToggle={list.toggleFilter} />

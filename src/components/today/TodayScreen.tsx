@@ -11,6 +11,7 @@ import { ScreenFrame } from '../ScreenFrame';
 import { ScreenTitle } from '../ScreenTitle';
 import { SectionLabel } from '../SectionLabel';
 import { ContinueDraftBar } from '../shell/ContinueDraftBar';
+import { CurrentHomeLabel } from '../shell/CurrentHomeLabel';
 import { SessionWarnings } from '../shell/SessionWarnings';
 import { useRefreshControl } from '../shell/useRefreshControl';
 import { RefreshBanner } from './RefreshBanner';
@@ -37,6 +38,7 @@ export function TodayScreen(): ReactNode {
         ListHeaderComponent={
           <View style={styles.header}>
             <ScreenTitle eyebrow={formatWeekdayDate(today)} title={t('shell.tabs.index')} />
+            <CurrentHomeLabel />
             <RefreshBanner schedule={schedule} />
             <SessionWarnings />
           </View>
