@@ -11,7 +11,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { durationsMs, spacing, usePalette } from '@/theme';
 import { AppText } from './AppText';
-import { useConfirm } from './dialog/useConfirm';
+import { useConfirmDiscard } from './dialog/useConfirmDiscard';
 import { IconButton } from './IconButton';
 import { SheetBackground, SheetHandle } from './sheetParts';
 import { useAndroidBack } from './useAndroidBack';
@@ -45,23 +45,14 @@ function PresentedSheet({
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const { scrim } = usePalette();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard(hasUnsavedChanges);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const sheetRef = useRef<BottomSheetModal>(null);
 
   async function requestClose(): Promise<void> {
-    const canClose =
-      !hasUnsavedChanges ||
-      (await confirm({
-        title: t('common.unsavedChanges.title'),
-        message: t('common.unsavedChanges.message'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   useEffect(() => {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { createLine } from '../../dev/sampleCards/documentData';
 import { deceasedIdCard, principalIdCard } from '../../dev/sampleCards/sampleCards';
-import { receiptLines } from '../../test/support/scanner/recognitionErrors';
+import { receiptLines, replaceTexts } from '../../test/support/scanner/recognitionErrors';
 import { licenceLines, passportLines, SCAN_DATE } from '../../test/support/scanner/scanFixtures';
 import { advanceScan, finishScan } from './scanFlow';
 
@@ -53,6 +53,13 @@ describe('the second photo', () => {
   it('confirms a birth place that the tax code names', async () => {
     expect(await scanSecondSide(backLines)).toMatchObject({
       fields: { birthPlace: { value: 'POLA', confidence: 0.99 } },
+    });
+  });
+
+  it('disputes a birth place that the tax code contradicts', async () => {
+    const misreadLines = replaceTexts(frontLines, { 'POLA 14.03.1931': 'PISA 14.03.1931' });
+    expect(await scanSecondSide(backLines, misreadLines)).toMatchObject({
+      fields: { birthPlace: { value: 'PISA', confidence: 0.4 } },
     });
   });
 

@@ -1,15 +1,15 @@
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { areDifferentPeople, isSameSide } from './compareSides';
-import { confirmBirthPlace } from './confirmBirthPlace';
 import { drivingLicenceFront } from './layouts/drivingLicence';
 import { parseIdDocument } from './parseIdDocument';
 import { readSide, type Side } from './readSide';
 import type { ScanInput, ScannedDocumentType, ScannedFields } from './scannedDocument';
+import { verifyBirthPlace } from './verifyBirthPlace';
 
 /** A photo with fewer lines is blurred, dark or empty. */
 const MIN_LEGIBLE_LINE_COUNT = 4;
 
-export type ScanProblem = 'illegible' | 'unknown_document' | 'same_side' | 'different_people';
+type ScanProblem = 'illegible' | 'unknown_document' | 'same_side' | 'different_people';
 
 export type CaptureStep =
   | { name: 'front'; problem?: ScanProblem }
@@ -45,7 +45,7 @@ export async function finishScan(input: ScanInput): Promise<ScanStep> {
   return {
     name: 'review',
     type,
-    fields: await confirmBirthPlace(fields, input.currentDate),
+    fields: await verifyBirthPlace(fields, input.currentDate),
     hasBothSides: input.backLines.length > 0,
   };
 }

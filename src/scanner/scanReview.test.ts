@@ -36,7 +36,7 @@ describe('confirmed values', () => {
       'principal.address': 'Via del Monte 7, Trieste',
       'principal.idDoc.type': 'id_card',
       'principal.idDoc.number': 'CA20417MF',
-      'principal.idDoc.issuer': 'Trieste',
+      'principal.idDoc.issuer': 'Comune di Trieste',
       'principal.idDoc.issueDate': '16/05/2024',
       'principal.idDoc.expiryDate': '02/07/2033',
       'principal.idDoc.source': 'scan',

@@ -33,6 +33,9 @@ interface ReviewContext {
 
 /** A licence's issuer, such as MIT-UCO or MC-TS. */
 const ACRONYM_PATTERN = /^M[A-Z]{1,3}-/;
+/** Electronic or paper. Both print the municipality's name alone. */
+const ITALIAN_CARD_NUMBER_PATTERN = /^(?:C[A-Z]\d{5}[A-Z]{2}|A[A-Z]\d{7})$/;
+const AUTHORITY_PATTERN = /\b(?:COMUNE|CONSOLATO|AMBASCIATA|MINISTE?RO)\b/;
 /** No scanned field is a date-time. */
 const UNUSED_TIME_ZONE = 'UTC';
 
@@ -53,17 +56,25 @@ function listTargets(person: PersonRole): [ScannedFieldName, ReviewPath | null][
   ];
 }
 
-function formatValue(name: ScannedFieldName, value: string): string {
+function formatIssuer(issuer: string, { type, fields }: ScannedDocument): string {
+  if (ACRONYM_PATTERN.test(issuer)) return issuer;
+  const isMunicipality =
+    type === 'id_card' &&
+    ITALIAN_CARD_NUMBER_PATTERN.test(fields.documentNumber?.value ?? '') &&
+    !AUTHORITY_PATTERN.test(issuer);
+  return `${isMunicipality ? 'Comune di ' : ''}${capitalizePlace(issuer)}`;
+}
+
+function formatValue(name: ScannedFieldName, value: string, scan: ScannedDocument): string {
   switch (name) {
     case 'lastName':
     case 'firstName':
       return capitalizeName(value);
     case 'birthPlace':
     case 'address':
+      return value.split(', ').map(capitalizePlace).join(', ');
     case 'issuer':
-      return ACRONYM_PATTERN.test(value)
-        ? value
-        : value.split(', ').map(capitalizePlace).join(', ');
+      return formatIssuer(value, scan);
     case 'birthDate':
     case 'issueDate':
     case 'expiryDate':
@@ -136,7 +147,7 @@ export function listReviewItems(scan: ScannedDocument, context: ReviewContext): 
     ) {
       return [{ ...item, text: item.draftText, dateChoices: [value, alternativeValue] }];
     }
-    return [{ ...item, text: formatValue(name, value), confidence }];
+    return [{ ...item, text: formatValue(name, value, scan), confidence }];
   });
 }
 

@@ -1,14 +1,9 @@
-import { createEmptyContent } from '@/shared/model/emptyContent';
 import { deceasedIdCard } from '../../dev/sampleCards/sampleCards';
-import { renderApp } from '../support/renderApp';
-import { scanDocument } from '../support/scanner/scanActions';
+import { openDeceasedStep, scanDocument } from '../support/scanner/scanActions';
 import { getInput, pressButton } from '../support/wizardActions';
 
 test('check 4: an ID scan fills the fields with no network request', async () => {
-  const app = await renderApp({
-    isOnline: false,
-    draft: { content: createEmptyContent(), step: 'deceased' },
-  });
+  const app = await openDeceasedStep();
 
   await scanDocument(app, deceasedIdCard);
   pressButton('Confirm');

@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { CameraSubject, ViewfinderHandle } from '@/device/camera';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { createStyles, radii, spacing } from '@/theme';
@@ -15,9 +15,6 @@ import { usePressGuard } from '../usePressGuard';
 import { CameraUnavailable } from './CameraUnavailable';
 import { ShutterButton } from './ShutterButton';
 import { useViewfinderStart } from './useViewfinderStart';
-
-/** The screen does not scroll, so larger text would leave the viewfinder no room. */
-const MAX_FONT_MULTIPLIER = 1.3;
 
 export interface LiveCameraProps {
   subject: CameraSubject;
@@ -92,11 +89,9 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
         />
       </TopBar>
       <View style={styles.column}>
-        <View aria-live="polite" style={styles.instructions}>
-          <AppText variant="eyebrow" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
-            {props.eyebrow}
-          </AppText>
-          <AppText role="heading" variant="heading" maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}>
+        <ScrollView aria-live="polite" alwaysBounceVertical={false} style={styles.instructions}>
+          <AppText variant="eyebrow">{props.eyebrow}</AppText>
+          <AppText role="heading" variant="heading">
             {props.title}
           </AppText>
           {warning ? (
@@ -104,15 +99,11 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
               <Notice tone="warning" {...warning} />
             </View>
           ) : (
-            <AppText
-              variant="caption"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_FONT_MULTIPLIER}
-            >
+            <AppText variant="caption" color="textMuted">
               {props.hint}
             </AppText>
           )}
-        </View>
+        </ScrollView>
         <View style={styles.viewfinder}>
           <camera.Viewfinder
             key={attemptIndex}
@@ -141,9 +132,11 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
 const useStyles = createStyles((colors) => ({
   activeTorch: { backgroundColor: colors.accent },
   column: { ...readableColumn, flex: 1, gap: spacing.lg, paddingBottom: spacing.lg },
-  instructions: { gap: 2 },
+  // It scrolls only at large font sizes, which would leave the viewfinder no room.
+  instructions: { flexGrow: 0 },
   viewfinder: {
     flex: 1,
+    minHeight: 180,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
     overflow: 'hidden',

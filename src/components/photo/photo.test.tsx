@@ -9,19 +9,8 @@ import {
   fixtureRuleSet,
 } from '../../../test/support/fixtures/serviceFixtures';
 import { renderApp, type TestApp } from '../../../test/support/renderApp';
-import { takePhoto } from '../../../test/support/scanner/scanActions';
-import {
-  getInput,
-  pressButton,
-  typeInField,
-  waitForStep,
-} from '../../../test/support/wizardActions';
-
-async function openDeceasedStep() {
-  const app = await renderApp({ isOnline: false, draft: { step: 'deceased' } });
-  await waitForStep('Deceased');
-  return app;
-}
+import { openDeceasedStep, takePhoto } from '../../../test/support/scanner/scanActions';
+import { getInput, pressButton, typeInField } from '../../../test/support/wizardActions';
 
 async function chooseFromGallery(app: TestApp, image: Partial<FakeImage> = {}) {
   app.dependencies.galleryPicker.queuePick(image);
@@ -29,10 +18,6 @@ async function chooseFromGallery(app: TestApp, image: Partial<FakeImage> = {}) {
     await screen.findByRole('button', { name: /^(Add|Replace) photo/, disabled: false }),
   );
   pressButton('Choose from gallery');
-}
-
-function findThumbnail() {
-  return screen.findByLabelText('Photo of the deceased');
 }
 
 async function loadSavedPhoto(app: TestApp) {
@@ -84,7 +69,7 @@ test('the pick and the last keystroke survive the end of the app while the galle
   galleryPicker.setPendingImage();
   await app.restart(`/wizard/${app.localId}`);
 
-  expect(await findThumbnail()).toBeVisible();
+  expect(await screen.findByLabelText('Photo of the deceased')).toBeVisible();
   expect(getInput('First name')).toHaveDisplayValue('Rosetta');
 });
 

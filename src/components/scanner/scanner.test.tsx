@@ -1,27 +1,15 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import type { RecognizedLine } from '@/device/textRecognizer';
-import { createEmptyContent } from '@/shared/model/emptyContent';
 import { deceasedIdCard, principalIdCard } from '../../../dev/sampleCards/sampleCards';
-import { renderApp } from '../../../test/support/renderApp';
 import { receiptLines } from '../../../test/support/scanner/recognitionErrors';
-import { scanDocument, takePhoto } from '../../../test/support/scanner/scanActions';
-import { ambiguousCenturyLines } from '../../../test/support/scanner/scanFixtures';
 import {
-  getInput,
-  pressButton,
-  typeInField,
-  waitForStep,
-} from '../../../test/support/wizardActions';
-
-async function openDeceasedStep() {
-  const app = await renderApp({
-    isOnline: false,
-    draft: { content: createEmptyContent(), step: 'deceased' },
-  });
-  await waitForStep('Deceased');
-  return app;
-}
+  openDeceasedStep,
+  scanDocument,
+  takePhoto,
+} from '../../../test/support/scanner/scanActions';
+import { ambiguousCenturyLines } from '../../../test/support/scanner/scanFixtures';
+import { getInput, pressButton, typeInField } from '../../../test/support/wizardActions';
 
 async function scanFront() {
   const app = await openDeceasedStep();

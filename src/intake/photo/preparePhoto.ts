@@ -11,7 +11,7 @@ export interface PreparedPhoto {
   jpegBytes: Uint8Array;
 }
 
-export type PhotoProblem = 'too_large' | 'unreadable' | 'draft_not_saved';
+type PhotoProblem = 'too_large' | 'unreadable' | 'draft_not_saved';
 export type PhotoResult = PreparedPhoto | { problem: PhotoProblem };
 export type PhotoDependencies = ImageDependencies &
   Pick<AppDependencies, 'cryptography' | 'crashReporter'>;

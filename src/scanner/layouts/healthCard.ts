@@ -14,7 +14,7 @@ function readBirthDate(lines: RecognizedLine[]): string | undefined {
 
 export const healthCardFront: Layout = {
   type: 'health_card',
-  keywords: [/^TESSERA/, /SANITARIA/, /DEISERVIZI/, /^PROVINCIA/],
+  keywords: [/TESSERASANITARIA/, /REPUBBLICAITALIANA/, /DEISERVIZI/, /^PROVINCIA(?!DI)/],
   readFields: (lines) => ({
     lastName: parseName(findTextBeside(lines, /^Cognome/i)),
     firstName: parseName(findTextBeside(lines, /^Nome\b/i)),

@@ -49,8 +49,9 @@ function normalizeRow(text: string): string {
     .replace(/^[^\w<]+|(?<![A-Z]) | (?![A-Z])/g, '');
 }
 
-function removeSpaces(text: string): string {
-  return text.replaceAll(' ', '');
+/** Removes spaces, and the punctuation that a speck is read as. */
+function removeNoise(text: string): string {
+  return text.replace(/[ .,:;'"()-]/g, '');
 }
 
 /** Counts the digits where the dates belong. An M or an F between them counts as three more. */
@@ -62,7 +63,7 @@ function scoreDateRow({ before, sex, after }: DateRow): number {
 
 /** Finds the one pattern that every format has: birth date, sex and expiry date. */
 function findDateRow(rows: string[]): DateRow | undefined {
-  const candidates = rows.map(removeSpaces).flatMap((row, rowIndex) =>
+  const candidates = rows.map(removeNoise).flatMap((row, rowIndex) =>
     SEX_INDEXES.map((sexIndex) => ({
       rowIndex,
       before: row.slice(0, sexIndex),
@@ -81,7 +82,7 @@ function splitFirstRow(
   row: string,
   nationality: string,
 ): { issuingState: string; remainder: string } {
-  const text = removeSpaces(row.slice(0, 7)) + row.slice(7);
+  const text = removeNoise(row.slice(0, 7)) + row.slice(7);
   const getState = (index: number): string =>
     convertToLetters(text.slice(index, index + STATE_LENGTH));
   const stateIndex =
@@ -114,7 +115,7 @@ export function locateMrz(sideRows: string[]): MrzParts | undefined {
     rowCount: hasThreeRows ? 3 : 2,
     issuingState,
     numberText: hasThreeRows
-      ? removeSpaces(remainder)
+      ? removeNoise(remainder)
       : beforeBirth.slice(0, Math.max(10, beforeBirth.length - STATE_LENGTH)) + afterExpiry,
     birthText: convertToDigits(before.slice(-DATE_LENGTH)),
     expiryText: convertToDigits(after.slice(0, DATE_LENGTH)),

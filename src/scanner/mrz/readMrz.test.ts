@@ -66,6 +66,10 @@ describe('recognition errors in the MRZ', () => {
     );
   });
 
+  it('ignores a speck that is read as punctuation', () => {
+    expect(parseRows(numberRow.replace('AA', 'A.A'), dateRow, nameRow)).toEqual(expectedValues);
+  });
+
   it('reads rows that lost their fillers', () => {
     const shortRows = [numberRow, dateRow, nameRow].map((row) => row.replace(/<{4,}/, '<<'));
     expect(parseRows(...shortRows)).toEqual(expectedValues);

@@ -51,7 +51,7 @@ export function findValidNumber(numberTexts: string[]): string | undefined {
 
 /**
  * A check digit misses some confusions, such as G for 6, K for a filler, or two Os for zeros. So a
- * number counts as checked only when its shape is known too.
+ * number counts as checked only when it also fits a known shape without repair.
  */
 function readNumber(parts: MrzParts): Reading {
   const { issuingState, numberText, rowCount } = parts;
@@ -62,7 +62,7 @@ function readNumber(parts: MrzParts): Reading {
       fitShape(numberText.slice(0, length), shape).slice(0, 1),
     );
     const value = findValidNumber(repairs);
-    if (value) return { value, isChecked: true };
+    if (value) return { value, isChecked: numberText.startsWith(value) };
   }
   // An O after a digit is more likely a zero, even where the check digit accepts both.
   const variants = [

@@ -11,7 +11,7 @@ const ADDRESS_PATTERN = /^(.+?)[,. ]+N[.,°]? ?(\d\S*(?: [A-Z](?= ))?|SNC)[, ]+(
  */
 export function parseName(text = ''): string | undefined {
   const name = text
-    .replace(/[’‘`´]/g, "'")
+    .replace(/['’‘`´"]+/g, "'")
     .replace(/^[^\p{L}\d]+|[^\p{L}\d']+$/gu, '')
     .replace(/^[\p{Ll}\d] | [\p{Ll}\d']$/gu, '')
     .replace(/,/g, '')

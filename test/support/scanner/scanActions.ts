@@ -1,7 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createEmptyContent } from '@/shared/model/emptyContent';
 import type { DocumentLines } from '../../../dev/sampleCards/documentData';
 import type { FakeImage } from '../../fakes/fakeTemporaryImages';
-import type { TestApp } from '../renderApp';
+import { renderApp, type TestApp } from '../renderApp';
+import { waitForStep } from '../wizardActions';
+
+/** Launches the app offline, on the Deceased step of a draft that has only a principal's name. */
+export async function openDeceasedStep() {
+  const content = createEmptyContent();
+  content.principal.lastName = 'Ferrante';
+  const app = await renderApp({ isOnline: false, draft: { content, step: 'deceased' } });
+  await waitForStep('Deceased');
+  return app;
+}
 
 /** Waits for the camera, and presses its shutter. The photo shows `capture`. */
 export async function takePhoto(
