@@ -31,7 +31,7 @@ export interface UserRuntime {
   officeCopies: OfficeCopies;
   queueStore: SendQueueStore;
   cacheStore: StoreApi<CacheState>;
-  /** Ends the session and all of its requests. The database stays open. */
+  /** Ends the session and starts no further request. The database stays open. */
   stop(): void;
 }
 
@@ -60,7 +60,11 @@ export function createUserRuntime({
   const userDependencies = { ...dependencies, database };
   const api = createOfficeApi(bindToSession(httpClient, session), session);
   const services = createServiceRepository(userDependencies);
-  const worker = createSendWorker({ ...userDependencies, api });
+  // The worker keeps a late response: a receipt must settle its service, session or not.
+  const worker = createSendWorker({
+    ...userDependencies,
+    api: createOfficeApi(httpClient, session),
+  });
   const cache = createOfficeCache(userDependencies, api);
   const queueStore = createSendQueueStore({ services, worker, crashReporter });
   const cacheStore = createCacheStore({

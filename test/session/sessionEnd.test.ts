@@ -121,6 +121,25 @@ describe.each([
   });
 });
 
+it('wipes a service whose receipt arrives after the session has ended', async () => {
+  const device: TestDevice = await startDevice({
+    async fetch(url, init) {
+      const response = await fetch(url, init);
+      if (init.method === 'POST' && url.includes('/services')) device.getUserRuntime().stop();
+      return response;
+    },
+  });
+  const userRuntime = device.getUserRuntime();
+  const localId = await seedQueuedService(userRuntime);
+
+  await userRuntime.worker.run();
+
+  expect(await userRuntime.services.loadService(localId)).toMatchObject({
+    status: 'sent',
+    draft: null,
+  });
+});
+
 describe('sign-out', () => {
   it('is refused while a draft exists in another home', async () => {
     const device = await startDevice({ user: multiHome });
