@@ -50,6 +50,12 @@ describe('moving around', () => {
     ]);
   });
 
+  it('leaves Procedures untouched after a jump to Summary', async () => {
+    await openWizard({ step: 'principal' });
+    await goToStep('Summary');
+    expect(screen.getByRole('tab', { name: 'Procedures, Not started' })).toBeVisible();
+  });
+
   it('moves one step on a double tap of Next', async () => {
     const app = await openWizard({ step: 'principal' });
     pressButton('Next');
@@ -206,6 +212,13 @@ describe('after Send', () => {
     expect(getInput('Cemetery').props.accessibilityHint).toBe('Required');
     typeInField('Cemetery', "Sant'Anna");
     expect(screen.queryByText('Required')).toBeNull();
+  });
+
+  it('sends a rejected service again with no edit', async () => {
+    await openRejectedService();
+    await goToStep('Summary');
+    pressButton('Send');
+    expect(await screen.findByRole('button', { name: /Rosa Bellini.*Sent/ })).toBeVisible();
   });
 
   it('moves To correct to Draft on an edit, and not on a change of step', async () => {

@@ -1,7 +1,7 @@
 import type { CancelTimer, Clock } from '@/device/clock';
 
 /** Leaves 100 ms for the write itself, so that a change is stored within 500 ms. */
-export const AUTOSAVE_DELAY_MS = 400;
+const AUTOSAVE_DELAY_MS = 400;
 export const AUTOSAVE_RETRY_DELAY_MS = 2000;
 
 /** `saved` holds only while every change is stored. `failed` lasts until a write succeeds. */

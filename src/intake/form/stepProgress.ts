@@ -23,9 +23,10 @@ export function getAdjacentStep(step: WizardStep, offset: 1 | -1): WizardStep | 
   return wizardSteps[wizardSteps.indexOf(step) + offset] ?? null;
 }
 
-/** Summary lists the errors of every step, so going there passes the skipped steps too. */
+/** Summary checks every answer, so going there passes the skipped steps too, except the checklist. */
 export function listStepsPassed(step: WizardStep, nextStep: WizardStep): WizardStep[] {
-  return nextStep === 'summary' ? wizardSteps : [step];
+  if (nextStep !== 'summary') return [step];
+  return wizardSteps.filter((passedStep) => passedStep !== 'procedures' || passedStep === step);
 }
 
 /** A stored draft has no history, so a step counts as visited when it is earlier or has input. */
