@@ -62,13 +62,15 @@ export function StepReview({
 function EntryRow({ path, label, text }: ReviewEntry): ReactNode {
   const { isCompact } = useLayout();
   const isMono = fieldKinds[path] === 'code' || fieldKinds[path] === 'phone';
+  // A zero-width space lets a long email address wrap at its @ and not inside a word.
+  const wrappableText = text.replace('@', '\u200B@');
   return (
     <View accessible style={!isCompact && styles.row}>
       <AppText variant="caption" color="textMuted" style={!isCompact && styles.label}>
         {label}
       </AppText>
       <AppText variant={isMono ? 'mono' : 'body'} style={!isCompact && styles.value}>
-        {text}
+        {wrappableText}
       </AppText>
     </View>
   );
