@@ -121,11 +121,12 @@ describe.each([
   });
 });
 
-it('wipes a service whose receipt arrives after the session has ended', async () => {
+it('wipes a service whose receipt arrives just after the session expires', async () => {
   const device: TestDevice = await startDevice({
     async fetch(url, init) {
       const response = await fetch(url, init);
-      if (init.method === 'POST' && url.includes('/services')) device.getUserRuntime().stop();
+      if (init.method === 'POST' && url.includes('/services'))
+        shiftClock(device.dependencies, { days: 14 });
       return response;
     },
   });
