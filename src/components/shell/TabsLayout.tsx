@@ -28,7 +28,6 @@ export function TabsLayout(): ReactNode {
         headerShown: false,
         tabBarPosition: hasSideTabs ? 'left' : 'bottom',
         sceneStyle: hasSideTabs && {
-          paddingTop: spacing.sm,
           paddingBottom: Math.max(bottomInset, spacing.sm),
         },
       }) as const,
