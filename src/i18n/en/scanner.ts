@@ -41,7 +41,7 @@ export const scanner = {
       "A health card isn't an identity document, so it fills in personal details only.",
     document: 'Document',
     check: 'Check this against the document',
-    chooseCentury: "The century wasn't read. Choose the right date.",
+    chooseCentury: "The century wasn't read. Choose the year.",
     confidence: '{{field}}: {{percent}}% confidence',
     uncertainCount_one: '{{count}} field to check',
     uncertainCount_other: '{{count}} fields to check',

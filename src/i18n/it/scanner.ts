@@ -9,7 +9,7 @@ export const scanner: typeof en = {
   front: {
     eyebrow: 'Foto 1 di 2',
     title: 'Fronte del documento',
-    hint: "Carta d'identità, patente, tessera sanitaria o pagina con foto del passaporto. Evita i riflessi.",
+    hint: "Carta d'identità, patente, tessera sanitaria o passaporto. Evita i riflessi.",
   },
   back: {
     eyebrow: 'Foto 2 di 2',
@@ -43,7 +43,7 @@ export const scanner: typeof en = {
       "La tessera sanitaria non è un documento d'identità: compila solo i dati anagrafici.",
     document: 'Documento',
     check: 'Confronta con il documento',
-    chooseCentury: 'Il secolo non è stato letto. Scegli la data giusta.',
+    chooseCentury: "Il secolo non è stato letto. Scegli l'anno.",
     confidence: '{{field}}: affidabilità {{percent}}%',
     uncertainCount_one: '{{count}} campo da controllare',
     uncertainCount_other: '{{count}} campi da controllare',
@@ -52,6 +52,6 @@ export const scanner: typeof en = {
     keep: 'Mantieni',
     keepValue: 'Mantieni «{{value}}»',
     privacy: 'Letto su questo dispositivo. Le foto sono state eliminate.',
-    scanAgain: 'Ripeti scansione',
+    scanAgain: 'Ripeti',
   },
 };
