@@ -32,13 +32,15 @@ function listScheduleItems({ remoteId, version, content }: OfficeCopy): Schedule
   );
 }
 
-function toSummary({ homeId: _homeId, content, ...service }: OfficeCopy): ServiceSummary {
-  return { ...service, deceasedName: formatFullName(content.deceased) };
-}
-
 export function registerReadRoutes(server: FastifyInstance, office: StandInOffice): void {
   function listServices(homeId: string): OfficeCopy[] {
     return [...office.services.values()].filter((service) => service.homeId === homeId);
+  }
+
+  function toSummary(service: OfficeCopy): ServiceSummary {
+    const { homeId: _homeId, content, ...summary } = service;
+    const deceasedName = formatFullName(content.deceased);
+    return { ...summary, localId: office.getLocalId(service), deceasedName };
   }
 
   server.get('/rules', async (request) =>

@@ -32,7 +32,7 @@ export class StandInOffice {
   readonly accessLog = new Map<string, AccessLogEntry>();
   /** By `submissionId`. */
   readonly receipts = new Map<string, Receipt>();
-  private readonly remoteIdsByLocalId = new Map<string, string>();
+  private readonly localIdsByRemoteId = new Map<string, string>();
 
   constructor({ getNow = () => new Date(), ruleSet, services, user }: StandInOptions) {
     this.getNow = getNow;
@@ -73,7 +73,13 @@ export class StandInOffice {
 
   /** Returns the service that `submission` edits, or that its `localId` has already created. */
   findTargetService({ remoteId, localId }: Submission): OfficeCopy | undefined {
-    return this.services.get(remoteId ?? this.remoteIdsByLocalId.get(localId) ?? '');
+    if (remoteId !== null) return this.services.get(remoteId);
+    return [...this.services.values()].find((service) => this.getLocalId(service) === localId);
+  }
+
+  /** A service that no submission created has its `remoteId` as its `localId`. */
+  getLocalId({ remoteId }: OfficeCopy): string {
+    return this.localIdsByRemoteId.get(remoteId) ?? remoteId;
   }
 
   acceptSubmission(homeId: string, submission: Submission): Receipt {
@@ -83,7 +89,7 @@ export class StandInOffice {
       ? this.addVersion(target, content)
       : this.addService(content, { homeId });
     const receipt = { submissionId, remoteId, reference, version, receivedAt: updatedAt };
-    this.remoteIdsByLocalId.set(localId, remoteId);
+    if (!target) this.localIdsByRemoteId.set(remoteId, localId);
     this.receipts.set(submissionId, receipt);
     return receipt;
   }

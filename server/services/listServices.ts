@@ -32,7 +32,7 @@ export async function listServices(
 ): Promise<ServicePage> {
   const matches = splitSearchTerms(search).reduce(filterByTerm, services);
   const rows = await (cursor ? filterAfterCursor(matches, cursor) : matches)
-    .select(['id as remoteId', 'reference', 'version', 'updatedAt', 'deceasedName'])
+    .select(['id as remoteId', 'localId', 'reference', 'version', 'updatedAt', 'deceasedName'])
     .orderBy('updatedAt', 'desc')
     .orderBy('id', 'desc')
     // The extra row tells whether another page follows.

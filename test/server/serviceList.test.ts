@@ -1,12 +1,13 @@
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
-import type { ServicePage } from '@/shared/contract/services';
+import type { Receipt, ServicePage } from '@/shared/contract/services';
 import { createSignedContent } from '../support/fixtures/serviceFixtures';
 import { serverTest as test } from '../support/server/serverTest';
 import {
   createService,
   postSubmission,
   prepareEdit,
+  prepareSubmission,
   readSuccessBody,
 } from '../support/server/serviceRequests';
 import type { TestCaller } from '../support/server/testHome';
@@ -34,9 +35,29 @@ describe('GET /services', () => {
     const { remoteId, reference, version, updatedAt } = await createService(home.operator);
 
     expect(await getPage(home.operator)).toEqual({
-      items: [{ remoteId, reference, version, updatedAt, deceasedName: 'Rosa Bellini' }],
+      items: [
+        {
+          remoteId,
+          localId: expect.any(String),
+          reference,
+          version,
+          updatedAt,
+          deceasedName: 'Rosa Bellini',
+        },
+      ],
       nextCursor: null,
     });
+  });
+
+  test('returns the creating localId after an edit with another one', async ({ home }) => {
+    const submission = await prepareSubmission(home.operator);
+    const { remoteId } = readSuccessBody<Receipt>(await postSubmission(home.operator, submission));
+    const edit = { remoteId, baseVersion: 1, content: submission.content };
+    await postSubmission(home.owner, await prepareSubmission(home.owner, edit));
+
+    const { items } = await getPage(home.operator);
+
+    expect(items).toMatchObject([{ localId: submission.localId, version: 2 }]);
   });
 
   test('puts the most recently updated first', async ({ home, clock }) => {

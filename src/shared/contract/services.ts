@@ -71,9 +71,11 @@ export const serviceListQuerySchema = homeQuerySchema.extend({
   limit: z.coerce.number().int().min(1).max(100).default(50),
 });
 
-const serviceSummarySchema = officeCopySchema
-  .omit({ homeId: true, content: true })
-  .extend({ deceasedName: z.string() });
+const serviceSummarySchema = officeCopySchema.omit({ homeId: true, content: true }).extend({
+  /** The `localId` of the submission that created the service. An edit does not change it. */
+  localId: idSchema,
+  deceasedName: z.string(),
+});
 
 export const servicePageSchema = z.object({
   items: z.array(serviceSummarySchema),
