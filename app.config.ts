@@ -3,9 +3,12 @@ import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { firebaseFiles, hasCrashlytics } from './plugins/firebaseFiles';
+import { parseServerUrl } from './src/device/adapters/serverUrl';
 import { palettes } from './src/theme/palettes';
 
 const APPLICATION_ID = 'app.cipresso.mobile';
+/** The Expo commands whose bundle runs on a phone. Gradle and Xcode call the last. */
+const NATIVE_BUILD_COMMANDS = ['run', 'run:android', 'run:ios', 'export:embed'];
 
 const permissionPrompts = {
   en: {
@@ -24,11 +27,11 @@ const permissionPrompts = {
 const crashlyticsPlugins: NonNullable<ExpoConfig['plugins']> = [
   ['@react-native-firebase/app', { ios: { disableSPM: true } }],
   '@react-native-firebase/crashlytics',
-  [
-    'expo-build-properties',
-    { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-  ],
 ];
+const crashlyticsLinking = {
+  useFrameworks: 'static',
+  forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+};
 
 const config: ExpoConfig = {
   name: 'Cipresso',
@@ -71,6 +74,8 @@ const config: ExpoConfig = {
       './plugins/withAndroidAccentColor',
       { light: palettes.light.accent, dark: palettes.dark.accent },
     ],
+    './plugins/withIosBackgroundLaunch',
+    './plugins/withoutAppSwitcherSnapshot',
     './plugins/withoutIosDatabaseBackup',
     './plugins/withoutPushNotifications',
     ['expo-router', { sitemap: false }],
@@ -96,16 +101,29 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: palettes.dark.background },
       },
     ],
+    // Without scene support, an app built with Xcode 27 crashes at launch. It removes a line that
+    // Firebase's plugin needs, so it is listed first: mods run in reverse order.
+    [
+      'expo-build-properties',
+      { ios: { enableSceneSupport: true, ...(hasCrashlytics && crashlyticsLinking) } },
+    ],
     ...(hasCrashlytics ? crashlyticsPlugins : []),
   ],
 };
 
+function checkReleaseServerUrl(value: string | undefined): void {
+  const isNativeBuild = NATIVE_BUILD_COMMANDS.some((command) => process.argv.includes(command));
+  if (!value && !isNativeBuild) return;
+  // Android's release build blocks plain HTTP, but iOS always allows it on the local network.
+  if (!/^https:/i.test(parseServerUrl(value))) {
+    throw new Error(`A release needs an https address: EXPO_PUBLIC_SERVER_URL=${value}`);
+  }
+}
+
 /** A function, because Expo first loads this file before it sets `NODE_ENV` and reads `.env`. */
 export default function getConfig(): ExpoConfig {
-  // Android's release build blocks plain HTTP, but iOS always allows it on the local network.
-  const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
-  if (process.env.NODE_ENV === 'production' && /^\s*http:/i.test(serverUrl)) {
-    throw new Error(`A release needs an https address: EXPO_PUBLIC_SERVER_URL=${serverUrl}`);
+  if (process.env.NODE_ENV === 'production') {
+    checkReleaseServerUrl(process.env.EXPO_PUBLIC_SERVER_URL);
   }
   return config;
 }

@@ -1,4 +1,5 @@
-const { CodeGenerator, withAppDelegate } = require('expo/config-plugins');
+const { withAppDelegate } = require('expo/config-plugins');
+const { insertCode } = require('./insertCode');
 
 const EXCLUDE_FROM_BACKUP_SWIFT = `    var databaseDirectory = FileManager.default
       .urls(for: .documentDirectory, in: .userDomainMask)[0]
@@ -10,21 +11,17 @@ const EXCLUDE_FROM_BACKUP_SWIFT = `    var databaseDirectory = FileManager.defau
 
 /**
  * Keeps expo-sqlite's directory out of iCloud and computer backups, where a copy would outlive the
- * wipe. iOS offers this only as a file attribute, so the app delegate sets it at launch. Prebuild
- * fails if the template no longer has the anchor line.
+ * wipe. iOS offers this only as a file attribute, so the app delegate sets it at launch.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}
  */
 module.exports = function withoutIosDatabaseBackup(config) {
-  return withAppDelegate(config, (modConfig) => {
-    modConfig.modResults.contents = CodeGenerator.mergeContents({
+  return withAppDelegate(
+    config,
+    insertCode({
       tag: 'exclude-database-from-backup',
-      src: modConfig.modResults.contents,
-      newSrc: EXCLUDE_FROM_BACKUP_SWIFT,
-      anchor: /let delegate = ReactNativeDelegate\(\)/,
-      offset: 0,
-      comment: '//',
-    }).contents;
-    return modConfig;
-  });
+      code: EXCLUDE_FROM_BACKUP_SWIFT,
+      before: /let delegate = ReactNativeDelegate\(\)/,
+    }),
+  );
 };

@@ -41,6 +41,13 @@ describe('the native projects without the Firebase files', () => {
     await expect(project.runTool('expo export', environment)).rejects.toThrow('needs an https');
   });
 
+  it('refuse to bundle a release without a server address', async () => {
+    const commandLine = 'expo export:embed --platform ios --dev false --bundle-output main.js';
+    await expect(
+      project.runTool(commandLine, { NODE_ENV: '', EXPO_PUBLIC_SERVER_URL: '' }),
+    ).rejects.toThrow("EXPO_PUBLIC_SERVER_URL must be the office server's address");
+  });
+
   describe('Android', () => {
     let manifest: AndroidConfig.Manifest.AndroidManifest;
     const getApplicationAttributes = () => getMainApplicationOrThrow(manifest).$;
@@ -61,6 +68,11 @@ describe('the native projects without the Firebase files', () => {
         'android:allowBackup': 'false',
         'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
       });
+    });
+
+    it("hides the app switcher's snapshot", () => {
+      const activityPath = 'android/app/src/main/java/app/cipresso/mobile/MainActivity.kt';
+      expect(project.readFile(activityPath)).toContain('setRecentsScreenshotEnabled(false)');
     });
 
     it('keeps only the permissions that the app uses', async () => {
@@ -117,6 +129,18 @@ describe('the native projects without the Firebase files', () => {
 
     it('excludes the database from backups', () => {
       expect(project.readFile('ios/Cipresso/AppDelegate.swift')).toContain('isExcludedFromBackup');
+    });
+
+    it("hides the app switcher's snapshot", () => {
+      expect(project.readFile('ios/Cipresso/AppDelegate.swift')).toContain('addSubview(cover)');
+    });
+
+    it('adopts the scene life cycle, which the iOS 27 SDK requires', () => {
+      expect(infoPlist).toHaveProperty('UIApplicationSceneManifest');
+    });
+
+    it('starts JavaScript in a background launch that has no scene', () => {
+      expect(project.readFile('ios/Cipresso/AppDelegate.swift')).toContain('initializeReactHost');
     });
 
     it('has prompts only for the camera, the photo picker and the development client', () => {

@@ -7,9 +7,11 @@ import { promisify } from 'node:util';
 const CONFIGURATION_PATHS = [
   'app.config.ts',
   'assets',
+  'index.ts',
   'package.json',
   'plugins',
   'react-native.config.js',
+  'src/device/adapters/serverUrl.ts',
   'src/theme',
 ];
 
