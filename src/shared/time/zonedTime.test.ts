@@ -2,7 +2,26 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { getStartOfDay, toInstant, toWallTime } from './zonedTime';
 
-afterEach(() => vi.unstubAllEnvs());
+afterEach(() => {
+  vi.unstubAllEnvs();
+  vi.restoreAllMocks();
+});
+
+describe('toWallTime', () => {
+  it.each([
+    ['08/01/2027, 00:30', '00:30'],
+    ['08/01/2027, 24:30', '00:30'],
+    ['08/01/2027 at 15:05', '15:05'],
+    ['08/01/2027, 12:30\u202Fam', '00:30'],
+    ['08/01/2027, 12:30\u202Fpm', '12:30'],
+    ['08/01/2027, 3:05 PM', '15:05'],
+  ])('reads "%s" from the system formatter as %s', (formattedText, expectedTime) => {
+    const formatter: { format: unknown } = Intl.DateTimeFormat.prototype;
+    vi.spyOn(formatter, 'format', 'get').mockReturnValue(() => formattedText);
+
+    expect(toWallTime(0, 'Europe/Rome')).toEqual({ date: '2027-01-08', time: expectedTime });
+  });
+});
 
 describe('toInstant', () => {
   it.each([

@@ -32,12 +32,22 @@ export function isValidTimeZone(timeZone: string): boolean {
   }
 }
 
+/**
+ * Reads the numbers of "08/01/2027, 00:30" in order. Hermes on iOS derives `formatToParts` from the
+ * system's pattern, and mislabels the parts when that pattern has a word such as "at".
+ */
 export function toWallTime(instant: Date | string | number, timeZone: string): WallTime {
-  const parts = getFormatter(timeZone).formatToParts(new Date(instant));
-  const { year, month, day, hour, minute } = Object.fromEntries(
-    parts.map((part) => [part.type, part.value]),
-  );
-  return { date: `${year?.padStart(4, '0')}-${month}-${day}`, time: `${hour}:${minute}` };
+  const text = getFormatter(timeZone).format(new Date(instant));
+  const [day, month, year, hour, minute] = text.match(/\d+/g) ?? [];
+  const hourOfDay = String(toHourOfDay(Number(hour), text)).padStart(2, '0');
+  return { date: `${year?.padStart(4, '0')}-${month}-${day}`, time: `${hourOfDay}:${minute}` };
+}
+
+/** On a phone `hourCycle` is only a request to the system, which can apply a 12-hour clock. */
+function toHourOfDay(hour: number, formattedText: string): number {
+  if (/am/i.test(formattedText)) return hour % 12;
+  if (/pm/i.test(formattedText)) return (hour % 12) + 12;
+  return hour % 24;
 }
 
 function parseAsUtcMs({ date, time }: WallTime): number {
