@@ -82,7 +82,7 @@ export async function rebaseDraftRows(
   });
   await sql.run(
     `UPDATE drafts SET draft = ?, base_version = ?, base_content = ?, errors = '[]',
-       conflict_remote_id = NULL
+       conflict_remote_id = NULL, form_history = NULL
      WHERE local_id = ?`,
     [JSON.stringify(draft), officeCopy.version, JSON.stringify(officeCopy.content), localId],
   );

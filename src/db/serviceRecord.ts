@@ -1,5 +1,5 @@
 import type { ServiceContent } from '@/shared/model/serviceContent';
-import type { ServiceDraft } from '@/shared/model/serviceDraft';
+import type { FormHistory, ServiceDraft } from '@/shared/model/serviceDraft';
 import { isTransitionAllowed, type ServiceStatus } from '@/shared/model/status';
 import type { WizardStep } from '@/shared/model/steps';
 import type { ValidationError } from '@/shared/model/validationError';
@@ -45,6 +45,8 @@ export interface StoredService extends ServiceRecord {
   /** With `baseContent`, the office copy that an edit draft started from. */
   baseVersion: number | null;
   baseContent: ServiceContent | null;
+  /** Null until the wizard has saved the draft, and again after a merge. */
+  formHistory: FormHistory | null;
 }
 
 /** A submission that the office may hold stays fixed until a retry settles its outcome. */

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from '@/device/unsubscribe';
 import type { OfficeCopy, Submission } from '@/shared/contract/services';
-import type { ServiceDraft } from '@/shared/model/serviceDraft';
+import type { FormHistory, ServiceDraft } from '@/shared/model/serviceDraft';
 import type { WizardStep } from '@/shared/model/steps';
 import { appendChangeEntry } from './accessLogRepository';
 import { listChangedDraftFields, listRemainingErrors } from './draftChanges';
@@ -14,6 +14,7 @@ import type { Sql } from './sql';
 interface DraftUpdate {
   draft: ServiceDraft;
   currentStep: WizardStep;
+  formHistory?: FormHistory;
   /** The images that `draft` refers to for the first time. Passing one again is harmless. */
   newMedia?: NewMedia[];
 }
@@ -65,9 +66,13 @@ export function createServiceRepository({
   }
 
   async function saveDraft(sql: Sql, localId: string, update: DraftUpdate): Promise<void> {
-    const { draft, currentStep, newMedia = [] } = update;
+    const { draft, currentStep, formHistory, newMedia = [] } = update;
     const service = await selectService(sql, localId);
     if (!service?.draft) throw new Error(`Draft not found: localId=${localId}`);
+    await sql.run('UPDATE drafts SET form_history = ? WHERE local_id = ?', [
+      formHistory ? JSON.stringify(formHistory) : null,
+      localId,
+    ]);
     const changedFields = listChangedDraftFields(service.draft, draft);
     if (changedFields.length === 0) return updateServiceRow(sql, { ...service, currentStep });
 

@@ -17,6 +17,7 @@ interface DraftRow {
   draft: string;
   baseVersion: number | null;
   baseContent: string | null;
+  formHistory: string | null;
 }
 
 function toServiceRecord(row: RecordRow): ServiceRecord {
@@ -55,7 +56,9 @@ export async function selectService(sql: Sql, localId: string): Promise<StoredSe
   const [record] = await selectRecords(sql, 'local_id = ?', [localId]);
   if (!record) return null;
   const row = await sql.get<DraftRow>(
-    'SELECT draft, base_version AS baseVersion, base_content AS baseContent FROM drafts WHERE local_id = ?',
+    `SELECT draft, base_version AS baseVersion, base_content AS baseContent,
+       form_history AS formHistory
+     FROM drafts WHERE local_id = ?`,
     [localId],
   );
   return {
@@ -63,6 +66,7 @@ export async function selectService(sql: Sql, localId: string): Promise<StoredSe
     draft: row ? JSON.parse(row.draft) : null,
     baseVersion: row?.baseVersion ?? null,
     baseContent: row?.baseContent ? JSON.parse(row.baseContent) : null,
+    formHistory: row?.formHistory ? JSON.parse(row.formHistory) : null,
   };
 }
 

@@ -24,6 +24,7 @@ export const serviceSchema = `
     conflict_remote_id TEXT,
     base_version INTEGER,
     base_content TEXT,
+    form_history TEXT,
     draft TEXT NOT NULL
   ) STRICT;
 

@@ -37,8 +37,9 @@ describe('moving around', () => {
     const content = createUnsignedContent({ 'deceased.sex': null });
     await openWizard({
       content: { ...content, funeral: createEmptyContent().funeral },
-      step: 'deceased',
+      step: 'principal',
     });
+    await goToStep('Deceased');
     pressButton('Next');
     expect(screen.getAllByRole('tab').map(({ props }) => props.accessibilityLabel)).toEqual([
       'Principal, Complete',

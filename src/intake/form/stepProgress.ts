@@ -1,14 +1,9 @@
-import { isEqual } from 'es-toolkit/predicate';
-import { fieldPaths, isFieldExcluded, isFieldPath } from '@/shared/model/fields';
+import { isFieldExcluded, isFieldPath } from '@/shared/model/fields';
 import type { ServiceContent } from '@/shared/model/serviceContent';
-import type { ServiceDraft } from '@/shared/model/serviceDraft';
 import { getFieldStep, type WizardStep, wizardSteps } from '@/shared/model/steps';
 import type { ValidationError } from '@/shared/model/validationError';
 import { isBlockingIssue } from '@/shared/rules/issue';
-import { createEmptyDraft } from '../draft/createDraft';
 import type { DraftEvaluation } from '../draft/evaluateDraft';
-
-const emptyFields = createEmptyDraft().fields;
 
 export type StepStatus = 'untouched' | 'complete' | 'error';
 
@@ -27,18 +22,6 @@ export function getAdjacentStep(step: WizardStep, offset: 1 | -1): WizardStep | 
 export function listStepsPassed(step: WizardStep, nextStep: WizardStep): WizardStep[] {
   if (nextStep !== 'summary') return [step];
   return wizardSteps.filter((passedStep) => passedStep !== 'procedures' || passedStep === step);
-}
-
-/** A stored draft has no history, so a step counts as visited when it is earlier or has input. */
-export function inferVisitedSteps(draft: ServiceDraft, currentStep: WizardStep): WizardStep[] {
-  const stepsWithInput = fieldPaths
-    .filter((path) => !isEqual(draft.fields[path], emptyFields[path]))
-    .map(getFieldStep);
-  const currentIndex = wizardSteps.indexOf(currentStep);
-  return wizardSteps.filter(
-    (step, index) =>
-      index < currentIndex || (index > currentIndex && stepsWithInput.includes(step)),
-  );
 }
 
 /** Returns the step that shows a message about `field`: Summary, when the form has no such control. */

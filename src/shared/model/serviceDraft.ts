@@ -1,5 +1,6 @@
 import type { fieldKinds, FieldPath, FieldValue } from './fields';
 import type { ServiceContent } from './serviceContent';
+import type { WizardStep } from './steps';
 
 /** A date and a time as they were typed, in the funeral home's time zone. */
 export interface DateTimeInput {
@@ -24,4 +25,12 @@ export interface ServiceDraft extends Pick<
   'procedures' | 'familyMembers' | 'signatures' | 'photo'
 > {
   fields: DraftFields;
+}
+
+/** How a draft was filled in. It is stored with the draft, and never leaves the device. */
+export interface FormHistory {
+  /** The steps that the user has left. Only they report unanswered fields. */
+  visitedSteps: WizardStep[];
+  /** The fields that a tax code filled and that the user has not set since. */
+  autofilledFields: FieldPath[];
 }

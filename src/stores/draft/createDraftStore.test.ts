@@ -53,6 +53,14 @@ describe('saving', () => {
     expect((await loadStoredService(store))?.draft?.fields['principal.birthDate']).toBe('31.02.19');
   });
 
+  it('restores the visited steps, without the skipped ones', async () => {
+    const store = await harness.openNewDraft();
+    store.actions.goToStep('funeral');
+    await store.actions.flush();
+    const reopenedStore = await harness.openDraft(store.getState().localId);
+    expect(reopenedStore.getState().visitedSteps).toEqual(['principal']);
+  });
+
   it('keeps a signature in memory while the disk is full, and stores it afterwards', async () => {
     const store = await harness.openNewDraft(toDraft(createUnsignedContent()));
     const signature = createSignedContent().signatures[0]!;

@@ -12,7 +12,7 @@ import {
   upsertFamilyMember,
   upsertSignature,
 } from '@/intake/editing/draftEdits';
-import { getMessageStep, inferVisitedSteps, listStepsPassed } from '@/intake/form/stepProgress';
+import { getMessageStep, listStepsPassed } from '@/intake/form/stepProgress';
 import type { Procedure } from '@/shared/model/serviceContent';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
 import { type WizardStep, wizardSteps } from '@/shared/model/steps';
@@ -31,7 +31,7 @@ export function createDraftStore(
   initialRuleSet: RuleSet,
   dependencies: DraftDependencies,
 ): DraftStore {
-  const { localId, homeId, remoteId, baseContent, status, currentStep } = service;
+  const { localId, homeId, remoteId, baseContent, status, currentStep, formHistory } = service;
   const hasConflict = service.conflictRemoteId !== null;
   const wasSubmitted = baseContent !== null || service.errors.length > 0;
 
@@ -60,10 +60,10 @@ export function createDraftStore(
     hasConflict,
     saveState: 'saved',
     step: currentStep,
-    visitedSteps: wasSubmitted ? wizardSteps : inferVisitedSteps(service.draft, currentStep),
+    visitedSteps: wasSubmitted ? wizardSteps : (formHistory?.visitedSteps ?? []),
     requestedField: null,
     taxCodeDetails: { principal: null, deceased: null },
-    autofilledFields: [],
+    autofilledFields: formHistory?.autofilledFields ?? [],
   }));
   const persistence = createDraftPersistence(store, dependencies);
 

@@ -25,9 +25,10 @@ export function createDraftPersistence(
   let finalOperation: Promise<boolean> | null = null;
 
   async function writeDraft(): Promise<void> {
-    const { draft, step, status } = store.getState();
+    const { draft, step, status, visitedSteps, autofilledFields } = store.getState();
     const newMedia = Array.from(unsavedMedia, ([id, bytes]) => ({ id, bytes }));
-    await services.saveDraft(localId, { draft, currentStep: step, newMedia });
+    const formHistory = { visitedSteps, autofilledFields };
+    await services.saveDraft(localId, { draft, currentStep: step, formHistory, newMedia });
     newMedia.forEach(({ id }) => unsavedMedia.delete(id));
     if (!isEqual(draft, initialDraft)) store.setState({ status: getNextStatus(status, 'edit') });
   }

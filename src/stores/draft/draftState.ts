@@ -2,18 +2,17 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { TaxCodeDetails } from '@/intake/autofill/taxCodeAutofill';
 import type { SaveState } from '@/intake/autosave/createAutosave';
 import type { DraftEvaluation } from '@/intake/draft/evaluateDraft';
-import type { FieldPath } from '@/shared/model/fields';
 import type { Photo } from '@/shared/model/media';
 import type { ProcedureState } from '@/shared/model/options';
 import type { FamilyMember, PersonRole, ServiceContent } from '@/shared/model/serviceContent';
-import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
+import type { DraftFields, FormHistory, ServiceDraft } from '@/shared/model/serviceDraft';
 import type { Signature } from '@/shared/model/signature';
 import type { ServiceStatus } from '@/shared/model/status';
 import type { WizardStep } from '@/shared/model/steps';
 import type { ValidationError } from '@/shared/model/validationError';
 import type { RuleSet } from '@/shared/rules/ruleSet';
 
-export interface DraftState {
+export interface DraftState extends FormHistory {
   localId: string;
   homeId: string;
   /** Set, with `baseContent`, on an edit draft. */
@@ -31,14 +30,10 @@ export interface DraftState {
   hasConflict: boolean;
   saveState: SaveState;
   step: WizardStep;
-  /** The steps that the user has been through. Only they report unanswered fields. */
-  visitedSteps: WizardStep[];
   /** The field that `openField` named, until it is in view or its sheet or pad is closed. */
   requestedField: string | null;
   /** What each person's tax code says, while it is valid. */
   taxCodeDetails: Record<PersonRole, TaxCodeDetails | null>;
-  /** The fields that a tax code filled and that the user has not set since. */
-  autofilledFields: FieldPath[];
 }
 
 /** An edit applies at once and is saved by autosave. It is ignored after Send or a close. */

@@ -59,6 +59,14 @@ describe('tax code autofill', () => {
     expect(getDeceasedDetails()).toEqual(['F', '14/03/1931', 'Pola']);
   });
 
+  it('replaces what it filled when the code is corrected after a reopen', async () => {
+    await setFields({ 'deceased.taxCode': MAN_1962_TRIESTE });
+    await store.actions.close();
+    store = await harness.openDraft(store.getState().localId);
+    await setFields({ 'deceased.taxCode': WOMAN_1931_POLA });
+    expect(getDeceasedDetails()).toEqual(['F', '14/03/1931', 'Pola']);
+  });
+
   it('keeps a filled field that the user has edited when the code is corrected', async () => {
     await setFields({ 'deceased.taxCode': MAN_1962_TRIESTE });
     await setFields({ 'deceased.birthPlace': 'Muggia' });
