@@ -32,7 +32,7 @@ it.each([
   ['funeral.dateTime=11/1/27 15:30', 'four-digit year'],
   ['funeral.dateTime=2027-01-11T15:30Z', 'Enter a time'],
   ['funeral.dateTime=28/3/2027 02:30', 'the clocks go forward'],
-  ['deceased.birthDate=30/2/1931', 'Enter a real date'],
+  ['deceased.birthDate=30/2/1931', "This date doesn't exist"],
   ['funeral.disposition=other', 'Must be one of: burial, cremation'],
   ['funeral.crematorium=Muggia', 'rules this field out'],
   ['funeral.time=15:30', 'Unknown field: field=funeral.time'],

@@ -1,12 +1,12 @@
-import { parseDateInput } from './parseDateInput';
-import { parseTimeInput } from './parseTimeInput';
 import { fieldKinds, type FieldPath } from '@/shared/model/fields';
 import { MAX_TEXT_LENGTH } from '@/shared/model/limits';
 import type { DateTimeInput, DraftFields } from '@/shared/model/serviceDraft';
 import type { IssueDetail } from '@/shared/rules/issue';
 import { normalizeTaxCode } from '@/shared/rules/taxCode';
-import { sanitizeText } from '@/shared/text/sanitizeText';
+import { normalizeSymbols, sanitizeText } from '@/shared/text/sanitizeText';
 import { toInstant } from '@/shared/time/zonedTime';
+import { safeParseDateInput } from './parseDateInput';
+import { parseTimeInput } from './parseTimeInput';
 
 interface ParsedField {
   value: string | boolean | null;
@@ -14,45 +14,53 @@ interface ParsedField {
   error?: IssueDetail;
 }
 
+/** `+44 (0)20`. Only Italian numbers keep that zero after the country code. */
+const TRUNK_PREFIX_PATTERN = /^(\+(?!39)\d{1,3})\(0\)/;
+
 /** Removes separators and writes the international prefix 00 as +. Any other character stays. */
 export function normalizePhone(text: string): string {
-  return sanitizeText(text)
-    .replace(/[\s./()\-\u2010-\u2015\u202A-\u202E]/g, '')
-    .replace(/^00/, '+');
+  return normalizeSymbols(text)
+    .replace(/^tel:?|[ ./-]/gi, '')
+    .replace(/^\(?00/, '+')
+    .replace(TRUNK_PREFIX_PATTERN, '$1')
+    .replace(/[()]/g, '');
 }
 
-function normalizeText(path: FieldPath, input: string): string {
-  const text = sanitizeText(input);
+/** Takes the address out of a link or `Name <address>`, and removes what a keyboard inserts. */
+function normalizeEmail(text: string): string {
+  return normalizeSymbols(text)
+    .toLowerCase()
+    .replace(/^[^<@]*<([^<>]+)>$/, '$1')
+    .replace(/^mailto:|(?<=\w)\.$/g, '')
+    .replace(/ ?([.@]) ?/g, '$1');
+}
+
+function normalizeText(path: FieldPath, text: string): string {
   if (path.endsWith('.taxCode')) return normalizeTaxCode(text);
   switch (fieldKinds[path]) {
     case 'code':
-      return text.replace(/ /g, '').toUpperCase();
+      return normalizeSymbols(text).replaceAll(' ', '').toUpperCase();
     case 'phone':
       return normalizePhone(text);
     case 'email':
-      return text.toLowerCase();
+      return normalizeEmail(text);
     default:
-      return text;
+      // The iOS keyboard types a curly apostrophe, and Android's a straight one.
+      return sanitizeText(text).replace(/[‘’]/g, "'");
   }
 }
 
-function parseDate(input: string): ParsedField {
-  if (input.trim() === '') return { value: null };
-  const value = parseDateInput(input);
-  return value ? { value } : { value, error: { code: 'invalid_date' } };
-}
-
 function parseDateTime(input: DateTimeInput, timeZone: string): ParsedField {
-  const hasDate = input.date.trim() !== '';
-  const hasTime = input.time.trim() !== '';
-  if (!hasDate && !hasTime) return { value: null };
+  const hasDate = sanitizeText(input.date) !== '';
+  const hasTime = sanitizeText(input.time) !== '';
+  if (!hasDate) return hasTime ? { value: null, error: { code: 'date_missing' } } : { value: null };
 
-  const date = parseDateInput(input.date);
-  if (!date) return { value: null, error: { code: hasDate ? 'invalid_date' : 'date_missing' } };
+  const date = safeParseDateInput(input.date);
+  if (!date.value) return date;
   const time = parseTimeInput(input.time);
   if (!time) return { value: null, error: { code: hasTime ? 'invalid_time' : 'time_missing' } };
 
-  const value = toInstant({ date, time }, timeZone);
+  const value = toInstant({ date: date.value, time }, timeZone);
   return value ? { value } : { value, error: { code: 'time_skipped' } };
 }
 
@@ -63,7 +71,9 @@ export function parseField(
 ): ParsedField {
   if (input === null || typeof input === 'boolean') return { value: input };
   if (typeof input === 'object') return parseDateTime(input, timeZone);
-  if (fieldKinds[path] === 'date') return parseDate(input);
+  if (fieldKinds[path] === 'date') {
+    return sanitizeText(input) === '' ? { value: null } : safeParseDateInput(input);
+  }
 
   // A change of case can lengthen a text past the input's own limit: "ß" becomes "SS".
   const value = normalizeText(path, input);

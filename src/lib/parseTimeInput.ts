@@ -1,8 +1,12 @@
-const TIME_PATTERN = /^(?:ore\s*)?(\d\d?)(?:\s*[:.,h-]?\s*([0-5]\d))?\s*(?:([ap])\.?m\.?)?$/;
+import { normalizeSymbols } from '@/shared/text/sanitizeText';
 
-/** Parses a typed time (`9`, `9.30`, `0930`, `9:30 pm`) into `HH:mm`, or returns null. */
+const PREFIX_PATTERN = /^(?:alle |at )?(?:ore|h\.?)? ?/;
+/** The hour, the minutes with optional seconds, and am or pm. */
+const TIME_PATTERN = /^(\d\d?)(?: ?[:.,he-]? ?([0-5]\d)(?::[0-5]\d)?|h)? ?(?:([ap])\.?m)?\.?$/;
+
+/** Parses a typed time (`9`, `9.30`, `0930`, `alle 9`, `9:30 pm`) into `HH:mm`, or returns null. */
 export function parseTimeInput(text: string): string | null {
-  const match = TIME_PATTERN.exec(text.trim().toLowerCase());
+  const match = TIME_PATTERN.exec(normalizeSymbols(text).toLowerCase().replace(PREFIX_PATTERN, ''));
   if (!match) return null;
 
   const [, hourText, minute = '00', meridiem] = match;

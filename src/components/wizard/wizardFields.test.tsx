@@ -63,7 +63,7 @@ describe('messages', () => {
     await app.advanceClock(500);
     await app.restart(`/wizard/${app.localId}`);
     expect(await screen.findByDisplayValue('31.02.1931')).toBeVisible();
-    expect(screen.getByText(/^Enter a real date/)).toBeVisible();
+    expect(screen.getByText(/^This date doesn't exist/)).toBeVisible();
   });
 
   it('adds a field and its required mark when the downloaded rule set changes', async () => {

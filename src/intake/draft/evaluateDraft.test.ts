@@ -39,7 +39,7 @@ describe('evaluateDraft', () => {
   });
 
   it.each<[FieldPath, unknown, string]>([
-    ['deceased.birthDate', '31/02/1931', 'invalid_date'],
+    ['deceased.birthDate', '31/02/1931', 'date_nonexistent'],
     ['deceased.idDoc.expiryDate', '14/03', 'invalid_date'],
     ['funeral.dateTime', { date: '11/01/2027', time: '' }, 'time_missing'],
     ['funeral.dateTime', { date: '', time: '15' }, 'date_missing'],

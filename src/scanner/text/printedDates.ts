@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import { parseMonthName } from '@/lib/monthNames';
+import { parseMonthName } from '@/lib/calendarNames';
 import { parseDateInput } from '@/lib/parseDateInput';
 import { convertToDigits, convertToLetters } from './lookAlikes';
 

@@ -1,5 +1,6 @@
 import { sum } from 'es-toolkit/math';
 import { deburr } from 'es-toolkit/string';
+import { normalizeSymbols } from '../text/sanitizeText';
 import { listPlausibleBirthDates } from '../time/birthDates';
 
 export interface DecodedTaxCode {
@@ -20,7 +21,7 @@ const ODD_POSITION_VALUES = [
 ];
 
 export function normalizeTaxCode(text: string): string {
-  return text.replace(/[\s.-]/g, '').toUpperCase();
+  return normalizeSymbols(text).replace(/[ .-]/g, '').toUpperCase();
 }
 
 /** Returns the 16th character for the first 15 characters of `taxCode`. */

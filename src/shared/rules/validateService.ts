@@ -48,7 +48,7 @@ function checkRule(
   }
 }
 
-export function checkFamilyMember({ id, name, phone }: FamilyMember): Issue[] {
+function checkFamilyMember({ id, name, phone }: FamilyMember): Issue[] {
   const issues: Issue[] = [];
   if (name === '')
     issues.push({ field: `familyMembers.${id}.name`, code: 'required', severity: 'error' });
