@@ -12,7 +12,7 @@ import { requireAuthentication } from './auth/requireAuthentication';
 import type { ApiServer } from './http/apiServer';
 import { sendConnectionError, sendError, sendRouterError } from './http/errorHandlers';
 import { HttpError } from './http/httpError';
-import { logSerializers } from './http/logSerializers';
+import { logSerializers, SingleLineLogController } from './http/logging';
 import { registerOpenApi } from './http/registerOpenApi';
 import { registerAccessLogRoutes } from './routes/accessLogRoutes';
 import { registerAuthRoutes } from './routes/authRoutes';
@@ -34,6 +34,7 @@ export async function buildServer(context: ServerContext): Promise<ApiServer> {
   const { configuration, clock } = context;
   const server = fastify({
     logger: { level: configuration.logLevel, serializers: logSerializers },
+    logController: new SingleLineLogController(),
     trustProxy: configuration.trustedProxies,
     bodyLimit: MAX_JSON_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

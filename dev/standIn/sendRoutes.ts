@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
 import { accessLogRequestSchema } from '@/shared/contract/accessLog';
 import { homeQuerySchema } from '@/shared/contract/common';
@@ -8,25 +7,12 @@ import {
   mediaUploadQuerySchema,
 } from '@/shared/contract/media';
 import { submitServiceRequestSchema } from '@/shared/contract/services';
-import { listMediaReferences, type ServiceContent } from '@/shared/model/serviceContent';
-import { getFieldStep } from '@/shared/model/steps';
-import { MEDIA_MISSING_CODE, type ValidationError } from '@/shared/model/validationError';
+import { MEDIA_MISSING_CODE } from '@/shared/model/validationError';
+import { computeSha256 } from '../../server/hashing';
+import { listImages } from '../../server/intake/listImages';
+import { createOfficeError } from '../../server/intake/officeErrors';
 import { sendConflict, sendError } from './scriptedAnswers';
 import type { StandInOffice } from './standInOffice';
-
-function checkMedia({ photo, signatures }: ServiceContent, knownIds: string[]): ValidationError[] {
-  const missingFields = signatures
-    .filter(({ id }) => !knownIds.includes(id))
-    .map(({ signerId }) => `signatures.${signerId}`);
-  if (photo && !knownIds.includes(photo.id)) missingFields.push('photo');
-  return missingFields.map((field) => ({
-    field,
-    step: getFieldStep(field),
-    code: MEDIA_MISSING_CODE,
-    message: 'The office has not received this image',
-    origin: 'office',
-  }));
-}
 
 export function registerSendRoutes(server: FastifyInstance, office: StandInOffice): void {
   server.addContentTypeParser(/^image\//, { parseAs: 'buffer' }, (_request, body, done) =>
@@ -36,7 +22,7 @@ export function registerSendRoutes(server: FastifyInstance, office: StandInOffic
   server.put<{ Body: Buffer }>('/media/:serviceId/:kind', async (request, reply) => {
     const { kind } = mediaUploadParamsSchema.parse(request.params);
     const { mediaId, sha256 } = mediaUploadQuerySchema.parse(request.query);
-    if (createHash('sha256').update(request.body).digest('hex') !== sha256) {
+    if (computeSha256(request.body) !== sha256) {
       return reply.code(400).send({ code: HASH_MISMATCH_CODE, message: 'The upload is damaged' });
     }
     office.media.set(mediaId, { kind, bytes: request.body });
@@ -56,11 +42,10 @@ export function registerSendRoutes(server: FastifyInstance, office: StandInOffic
     if (target && target.version !== submission.baseVersion) {
       return sendConflict(reply, target.remoteId);
     }
-    const heldMedia = target ? listMediaReferences(target.content) : [];
-    const errors = checkMedia(submission.content, [
-      ...office.media.keys(),
-      ...heldMedia.map(({ reference }) => reference.id),
-    ]);
+    const heldIds = target ? listImages(target.content).map(({ id }) => id) : [];
+    const errors = listImages(submission.content)
+      .filter(({ id }) => !office.media.has(id) && !heldIds.includes(id))
+      .map(({ field }) => createOfficeError(field, MEDIA_MISSING_CODE, 'en'));
     if (errors.length > 0) return reply.code(422).send(errors);
     return office.acceptSubmission(homeId, submission);
   });

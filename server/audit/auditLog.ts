@@ -1,8 +1,7 @@
-import { sortBy } from 'es-toolkit/array';
-import type { Insertable } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import type { AccessLogEntry } from '@/shared/contract/accessLog';
-import type { User } from '@/shared/model/user';
 import type { Database } from '../db/database';
+import { type Placeholders, prepareQuery } from '../db/prepareQuery';
 import type { AuditLogTable } from '../db/tables';
 
 /** For a change, `database` is the transaction that makes it. */
@@ -13,39 +12,39 @@ export async function appendAuditEntry(
   await database.insertInto('auditLog').values(entry).execute();
 }
 
+interface DeviceEntryValues {
+  entriesJson: string;
+  userId: string;
+  now: Date;
+}
+
+// Concurrent batches that overlap would deadlock if they inserted in different orders.
+const insertDeviceEntries = prepareQuery(
+  (_database, { entriesJson, userId, now }: Placeholders<DeviceEntryValues>) => sql`
+    INSERT INTO audit_log (home_id, service_id, local_id, user_id, action, changed_fields,
+      device_entry_id, device_time, server_time)
+    SELECT "homeId", (SELECT id FROM services WHERE id = "remoteId" AND home_id = "homeId"),
+      "localId", ${userId}, action, "changedFields", id, "occurredAt", ${now}
+    FROM json_to_recordset(${entriesJson}) AS entry(id uuid, "homeId" uuid, "localId" uuid,
+      "remoteId" uuid, action text, "changedFields" text[], "occurredAt" timestamptz)
+    WHERE "homeId" IN (
+      SELECT home_id FROM memberships WHERE user_id = ${userId}
+      UNION ALL SELECT home_id FROM former_memberships WHERE user_id = ${userId}
+    )
+    ORDER BY "occurredAt", entry.id
+    ON CONFLICT (device_entry_id, user_id) DO NOTHING`,
+);
+
 /**
- * Stores each of a device's buffered entries once. A user can write only to the log of their own
- * homes: an entry for another home is ignored, and so is a `remoteId` outside the entry's home.
+ * Stores each of a device's buffered entries once. An entry for a home that the user has never
+ * belonged to is ignored, and so is a `remoteId` outside the entry's home.
  */
 export async function storeAccessLog(
   database: Database,
-  user: User,
+  userId: string,
   entries: AccessLogEntry[],
   now: Date,
 ): Promise<void> {
-  const ownEntries = entries.filter(({ homeId }) => user.homeIds.includes(homeId));
-  if (ownEntries.length === 0) return;
-  // Concurrent batches that overlap would deadlock if they inserted in different orders.
-  const rows = sortBy(ownEntries, ['occurredAt', 'id']).map((entry) => ({
-    homeId: entry.homeId,
-    serviceId:
-      entry.remoteId &&
-      database
-        .selectFrom('services')
-        .select('id')
-        .where('id', '=', entry.remoteId)
-        .where('homeId', '=', entry.homeId),
-    localId: entry.localId,
-    userId: user.id,
-    action: entry.action,
-    changedFields: entry.changedFields,
-    deviceEntryId: entry.id,
-    deviceTime: new Date(entry.occurredAt),
-    serverTime: now,
-  }));
-  await database
-    .insertInto('auditLog')
-    .values(rows)
-    .onConflict((conflict) => conflict.columns(['deviceEntryId', 'userId']).doNothing())
-    .execute();
+  if (entries.length === 0) return;
+  await insertDeviceEntries(database, { entriesJson: JSON.stringify(entries), userId, now });
 }

@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { SESSION_LIFETIME_DAYS, type SessionResponse } from '@/shared/contract/auth';
 import type { User } from '@/shared/model/user';
 import type { Database } from '../db/database';
+import { type Placeholders, prepareQuery } from '../db/prepareQuery';
 import { listUserHomes } from '../homes/homes';
 import { computeKeyedHash, computeSha256, createRandomToken } from '../hashing';
 import { HttpError } from '../http/httpError';
@@ -19,11 +20,19 @@ function matchRefreshToken(refreshToken: string): RawBuilder<boolean> {
   return sql`${computeSha256(refreshToken)} IN (token_hash, previous_token_hash)`;
 }
 
-export function findSessionUser(database: Database, sessionId: string): Promise<User | undefined> {
-  return selectEnabledUsers(database)
-    .innerJoin('sessions', 'sessions.userId', 'users.id')
-    .where('sessions.id', '=', sessionId)
-    .executeTakeFirst();
+const selectSessionUser = prepareQuery(
+  (database, { sessionId }: Placeholders<{ sessionId: string }>) =>
+    selectEnabledUsers(database)
+      .innerJoin('sessions', 'sessions.userId', 'users.id')
+      .where('sessions.id', '=', sessionId),
+);
+
+export async function findSessionUser(
+  database: Database,
+  sessionId: string,
+): Promise<User | undefined> {
+  const [user] = await selectSessionUser(database, { sessionId });
+  return user;
 }
 
 async function buildSessionResponse(

@@ -1,5 +1,5 @@
 import { Option } from 'commander';
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { foldText } from '@/shared/text/searchText';
 import { normalizeEmail } from '../auth/users';
@@ -59,8 +59,8 @@ export async function getService(
   home: Home,
   typedReference: string,
 ): Promise<OfficeCopy> {
-  const reference = parseReference(typedReference);
-  if (!reference) {
+  const yearAndNumber = parseReference(typedReference);
+  if (!yearAndNumber) {
     throw new InvalidInputError(
       `A reference has a year and a number, such as 2027-0014: reference=${typedReference}`,
     );
@@ -68,9 +68,10 @@ export async function getService(
   const homeServices = database.selectFrom('services').where('services.homeId', '=', home.id);
   const { id } = await homeServices
     .select('id')
-    .where('reference', '=', reference)
+    .where(sql<boolean>`string_to_array(reference, '-')::integer[] = ${yearAndNumber}`)
     .executeTakeFirstOrThrow(
-      () => new InvalidInputError(`Unknown service: reference=${reference}, home=${home.name}`),
+      () =>
+        new InvalidInputError(`Unknown service: reference=${typedReference}, home=${home.name}`),
     );
   return getOfficeCopy(homeServices, id);
 }

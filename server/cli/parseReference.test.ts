@@ -10,7 +10,7 @@ it.each([
   '14/2027',
   'n. 14 del 2027',
 ])('reads %j', (text) => {
-  expect(parseReference(text)).toBe('2027-0014');
+  expect(parseReference(text)).toEqual([2027, 14]);
 });
 
 it.each(['', '14', '2027', '27-14', '14/1/2027'])('returns null for %j', (text) => {

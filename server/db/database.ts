@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { Pool } from 'pg';
+import { StatementNamingClient } from './prepareQuery';
 import type { Tables } from './tables';
 
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -15,6 +16,7 @@ export type Database = Kysely<Tables>;
 /** Connects on the first query. `destroy()` closes the pool. */
 export function createDatabase(databaseUrl: string): Database {
   const pool = new Pool({
+    Client: StatementNamingClient,
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { DocumentKind } from '@/shared/contract/documents';
 import type { MediaKind } from '@/shared/model/media';
 import type { ServiceContent } from '@/shared/model/serviceContent';
@@ -57,8 +57,11 @@ export interface ServiceTable {
   reference: string;
   version: number;
   deceasedName: string;
-  deceasedKey: string | null;
-  searchText: string;
+  /** With `birthDate` and `taxCode`, identifies the deceased. */
+  foldedName: string;
+  birthDate: string | null;
+  taxCode: string | null;
+  searchText: GeneratedAlways<string>;
   transferAt: Date | null;
   transferPlace: string;
   funeralAt: Date | null;
@@ -134,6 +137,8 @@ export interface Tables {
   homes: HomeTable;
   users: UserTable;
   memberships: MembershipTable;
+  /** Grants no access. It lets a device upload the access log that it buffered until then. */
+  formerMemberships: MembershipTable;
   sessions: SessionTable;
   loginCounters: LoginCounterTable;
   referenceCounters: ReferenceCounterTable;

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { ServiceContent } from '@/shared/model/serviceContent';
 import type { Signature } from '@/shared/model/signature';
 import type { Database } from '../db/database';
+import type { ReceivedSubmission } from './receivedSubmission';
 
 /** Returns the signatures of every version, newest first. */
 async function listHeldSignatures(database: Database, remoteId: string): Promise<Signature[]> {
@@ -20,9 +21,9 @@ async function listHeldSignatures(database: Database, remoteId: string): Promise
  */
 export async function restoreHeldSignatures(
   database: Database,
-  remoteId: string,
-  content: ServiceContent,
+  { remoteId, content }: ReceivedSubmission,
 ): Promise<ServiceContent> {
+  if (remoteId === null) return content;
   const heldSignatures = await listHeldSignatures(database, remoteId);
   const signatures = content.signatures.map(
     (signature) =>

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns/subDays';
 import type { Insertable } from 'kysely';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { mediaFormats } from '@/shared/model/media';
-import { listMediaReferences, type ServiceContent } from '@/shared/model/serviceContent';
+import { listMediaReferences } from '@/shared/model/serviceContent';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
 import { HttpError } from '../http/httpError';
@@ -10,10 +10,6 @@ import { HttpError } from '../http/httpError';
 export const UNUSED_UPLOAD_LIFETIME_DAYS = 7;
 
 type Upload = Omit<Insertable<Tables['media']>, 'remoteKey' | 'serviceId'>;
-
-export function listRemoteKeys(content: ServiceContent): string[] {
-  return listMediaReferences(content).flatMap(({ reference }) => reference.remoteKey ?? []);
-}
 
 /** Returns the `remoteKey`. Repeating an upload gives the same key, and no bytes are replaced. */
 export async function storeUpload(database: Database, upload: Upload): Promise<string> {

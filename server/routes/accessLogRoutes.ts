@@ -14,7 +14,7 @@ export function registerAccessLogRoutes(
       response: { 200: accessLogResponseSchema },
     },
     handler: async ({ user, body: { entries } }) => {
-      await storeAccessLog(database, user, entries, clock.now());
+      await storeAccessLog(database, user.id, entries, clock.now());
       return { receivedIds: entries.map(({ id }) => id) };
     },
   });

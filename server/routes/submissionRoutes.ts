@@ -71,7 +71,7 @@ export function registerSubmissionRoutes(
     errorHandler: async (error: FastifyError, request, reply) => {
       if (!error.validation || error.validationContext !== 'body') throw error;
       const entries = accessLogPartSchema.safeParse(request.body).data?.accessLog ?? [];
-      await storeAccessLog(database, request.user, entries, clock.now());
+      await storeAccessLog(database, request.user.id, entries, clock.now());
       return reply
         .code(422)
         .send(toValidationErrors(error.validation, getRequestLanguage(request)));

@@ -11,7 +11,7 @@ import { validateService } from '@/shared/rules/validateService';
 import type { Database } from '../db/database';
 import { getRuleSet } from '../homes/ruleSets';
 import { InvalidInputError, parseInput } from '../invalidInput';
-import { findDuplicateReference } from './deceasedIdentity';
+import { getDeceasedIdentity, selectDuplicateReference } from './deceasedIdentity';
 import { lockOfficeCopy } from './officeCopy';
 import { appendVersion } from './serviceVersions';
 
@@ -30,6 +30,16 @@ function assertNoNewErrors(
   if (newErrors.length === 0) return;
   const lines = newErrors.map((issue) => `  ${issue.field}: ${formatIssueMessage(issue, 'en')}`);
   throw new InvalidInputError(['Invalid service:', ...lines].join('\n'));
+}
+
+async function assertNoDuplicate(
+  transaction: Database,
+  { homeId, remoteId, content }: OfficeCopy,
+): Promise<void> {
+  const criteria = { homeId, remoteId, ...getDeceasedIdentity(content) };
+  const duplicate = await selectDuplicateReference(transaction, criteria).executeTakeFirst();
+  if (!duplicate) return;
+  throw new InvalidInputError(`The deceased is already recorded: reference=${duplicate.reference}`);
 }
 
 /**
@@ -58,10 +68,7 @@ export function updateService(
       procedures: resolveProcedures(changedContent, ruleSet),
     });
     assertNoNewErrors(current.content, content, ruleSet, now);
-    const reference = await findDuplicateReference(transaction, { ...current, content });
-    if (reference) {
-      throw new InvalidInputError(`The deceased is already recorded: reference=${reference}`);
-    }
+    await assertNoDuplicate(transaction, { ...current, content });
     return appendVersion(transaction, current, { content, serverTime: now });
   });
 }

@@ -50,7 +50,7 @@ describe('service', () => {
     await createService(otherHome.operator);
 
     expect((await runCommand(['service', 'show', '2027-1'])).stderr).toContain(
-      'Unknown service: reference=2027-0001',
+      'Unknown service: reference=2027-1',
     );
   });
 

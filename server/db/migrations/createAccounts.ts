@@ -21,6 +21,12 @@ CREATE TABLE memberships (
   PRIMARY KEY (user_id, home_id)
 );
 
+CREATE TABLE former_memberships (
+  user_id uuid NOT NULL REFERENCES users,
+  home_id uuid NOT NULL REFERENCES homes,
+  PRIMARY KEY (user_id, home_id)
+);
+
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,

@@ -13,8 +13,10 @@ CREATE TABLE services (
   reference text NOT NULL,
   version integer NOT NULL,
   deceased_name text NOT NULL,
-  deceased_key text,
-  search_text text NOT NULL,
+  folded_name text NOT NULL,
+  birth_date text,
+  tax_code text,
+  search_text text GENERATED ALWAYS AS (folded_name || ' ' || reference) STORED,
   transfer_at timestamptz,
   transfer_place text NOT NULL,
   funeral_at timestamptz,
@@ -22,8 +24,9 @@ CREATE TABLE services (
   -- Milliseconds, the precision of a page cursor.
   updated_at timestamptz(3) NOT NULL,
   UNIQUE (home_id, reference),
-  UNIQUE (home_id, deceased_key)
+  UNIQUE (tax_code, home_id)
 );
+CREATE INDEX ON services (folded_name, birth_date, home_id);
 CREATE INDEX ON services (home_id, updated_at, id);
 CREATE INDEX ON services (home_id, transfer_at) WHERE transfer_at IS NOT NULL;
 CREATE INDEX ON services (home_id, funeral_at) WHERE funeral_at IS NOT NULL;
