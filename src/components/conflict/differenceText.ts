@@ -34,6 +34,7 @@ export function formatDifferenceValue(
   side: MergeSide,
 ): string {
   const { kind, changedBy, [side]: value } = difference;
+  if (kind === 'photo') return t(`conflict.values.photo.${side}`);
   if (kind === 'presence') {
     if (!value) return t('conflict.values.removed');
     return t(changedBy === 'both' ? 'conflict.values.kept' : 'conflict.values.added');

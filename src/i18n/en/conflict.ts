@@ -11,6 +11,7 @@ export const conflict = {
   sides: { local: 'Yours', office: "The office's" },
   values: {
     empty: 'Left empty',
+    photo: { local: 'The photo added on this device', office: 'The photo that the office has now' },
     yes: 'Yes',
     no: 'No',
     added: 'Added',

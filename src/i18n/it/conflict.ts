@@ -15,6 +15,10 @@ export const conflict: typeof en = {
   sides: { local: 'Il tuo', office: "Dell'ufficio" },
   values: {
     empty: 'Lasciato vuoto',
+    photo: {
+      local: 'La foto aggiunta su questo dispositivo',
+      office: "La foto che ha ora l'ufficio",
+    },
     yes: 'Sì',
     no: 'No',
     added: 'Aggiunto/a',

@@ -15,8 +15,11 @@ type MergeValue = DraftFields[FieldPath];
 export interface MergeTarget {
   /** Named as in `ValidationError`, such as `funeral.cemetery` or `familyMembers.<id>.phone`. */
   field: string;
-  /** `presence` is true for an item that a side has, and false for one that it lacks. */
-  kind: FieldKind | 'presence';
+  /**
+   * `presence` is true for an item that a side has, and false for one that it lacks. `photo` is
+   * the clash of two new photos, and its values are their ids.
+   */
+  kind: FieldKind | 'presence' | 'photo';
   /** The family member, signer or procedure that the value belongs to. */
   subject?: string;
 }

@@ -164,15 +164,23 @@ describe('images', () => {
   it('keeps a photo that was taken here', () => {
     const photo = createPhoto();
 
-    const { content } = mergeContents({
-      local: { ...base, photo },
-      office: { ...base, photo: createPhoto() },
-    });
+    const { content } = mergeContents({ local: { ...base, photo }, office: base });
 
     expect(content.photo).toEqual(photo);
   });
 
-  it("lets a removal here give way to the office's new photo", () => {
+  it.each(['local', 'office'] as const)('keeps the chosen %s photo of two new ones', (side) => {
+    const contents = {
+      local: { ...base, photo: createPhoto() },
+      office: { ...base, photo: createPhoto() },
+    };
+
+    const { content } = mergeContents(contents, { photo: side });
+
+    expect(content.photo).toEqual(contents[side].photo);
+  });
+
+  it("keeps the office's new photo over a local removal", () => {
     const office = { ...base, photo: createPhoto() };
 
     const { content } = mergeContents({ baseContent: { ...base, photo: createPhoto() }, office });

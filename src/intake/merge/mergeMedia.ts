@@ -7,8 +7,8 @@ import { PRINCIPAL_SIGNER_ID, type Signature } from '@/shared/model/signature';
 import { getChangedSide, type MergeTarget, type ValueMerger, type Versions } from './difference';
 
 /**
- * Images never clash. One that was added on this device exists nowhere else, so it is always kept,
- * and a removal gives way to the other side's new image.
+ * Keeps an image that was added on this device, which exists nowhere else. A new image on one side
+ * overrides a removal on the other.
  */
 function mergeImage<Image extends MediaReference>(
   target: Omit<MergeTarget, 'kind'>,
@@ -30,8 +30,14 @@ function mergeImage<Image extends MediaReference>(
   return images[side];
 }
 
+/** A service has one photo, so two new ones are a clash. */
 export function mergePhoto(drafts: Versions<ServiceDraft>, merger: ValueMerger): Photo | null {
   const photos = mapValues(drafts, ({ photo }) => photo);
+  const { base, local, office } = mapValues(photos, (photo) => photo?.id);
+  if (local && office && local !== office && getChangedSide({ base, local, office }) === 'both') {
+    const clash = { field: 'photo', kind: 'photo', local, office, changedBy: 'both' } as const;
+    return photos[merger.resolveDifference(clash)];
+  }
   return mergeImage({ field: 'photo' }, photos, merger);
 }
 
