@@ -14,6 +14,7 @@ export const cacheSchema = `
 
   CREATE TABLE office_services (
     remote_id TEXT PRIMARY KEY,
+    local_id TEXT NOT NULL,
     home_id TEXT NOT NULL,
     reference TEXT NOT NULL,
     deceased_name TEXT NOT NULL,

@@ -52,7 +52,7 @@ function selectLocalRows(
 ): Promise<ServiceListRow[]> {
   const terms = splitSearchTerms(search);
   return sql.all(
-    `SELECT iif(status = 'sent', local.remote_id, local_id) AS id, status, local.reference,
+    `SELECT iif(status = 'sent', local.remote_id, local.local_id) AS id, status, local.reference,
        coalesce(office.deceased_name, display_name) AS displayName,
        current_step AS currentStep, local.updated_at AS updatedAt
      FROM services AS local
@@ -66,7 +66,7 @@ function selectLocalRows(
 
 /**
  * Leaves out the services that have a local record. After a lost receipt, that record has no
- * `remoteId` until the retry, so it is matched by name.
+ * `remoteId` until the retry, so it is matched by the `localId` that created the service.
  */
 function selectOfficeRows(
   sql: Sql,
@@ -79,9 +79,7 @@ function selectOfficeRows(
      FROM office_services AS office
      WHERE home_id = ? ${buildTermConditions('search_text', terms)}
        AND NOT EXISTS (SELECT 1 FROM services WHERE services.remote_id = office.remote_id)
-       AND deceased_name NOT IN (
-         SELECT display_name FROM submissions CROSS JOIN services USING (local_id)
-         WHERE is_outcome_unknown AND services.remote_id IS NULL)
+       AND NOT EXISTS (SELECT 1 FROM services WHERE services.local_id = office.local_id)
      ORDER BY updated_at DESC LIMIT ?`,
     [homeId, ...terms, limit],
   );
@@ -98,11 +96,18 @@ export function createServiceListRepository({
     }));
     await sql.run(
       `REPLACE INTO office_services
-         (home_id, fetched_at, remote_id, reference, deceased_name, search_text, updated_at)
-       SELECT ?, ?, value ->> 'remoteId', value ->> 'reference', value ->> 'deceasedName',
-         value ->> 'searchText', value ->> 'updatedAt'
+         (home_id, fetched_at, remote_id, local_id, reference, deceased_name, search_text, updated_at)
+       SELECT ?, ?, value ->> 'remoteId', value ->> 'localId', value ->> 'reference',
+         value ->> 'deceasedName', value ->> 'searchText', value ->> 'updatedAt'
        FROM json_each(?)`,
       [homeId, clock.now().toISOString(), JSON.stringify(rows)],
+    );
+    // The list orders sent services by the index on this column, so it is updated, not joined.
+    await sql.run(
+      `UPDATE services SET updated_at = value ->> 'updatedAt' FROM json_each(?)
+       WHERE remote_id = value ->> 'remoteId' AND status = 'sent'
+         AND updated_at < value ->> 'updatedAt'`,
+      [JSON.stringify(items)],
     );
   }
 

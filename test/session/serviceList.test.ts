@@ -67,7 +67,20 @@ describe('the merged list', () => {
     expect(await refreshRows()).toEqual(['Rosetta Bellini: sent']);
   });
 
-  it('shows a service once while its receipt is lost', async () => {
+  it('moves a sent service to the top when the office changes it', async () => {
+    const { device, userRuntime, refreshRows } = await startList();
+    await seedQueuedService(userRuntime);
+    await device.runtime.runSync();
+    const [remoteId] = device.server.office.services.keys();
+    addOfficeService(device, 'Aldo');
+
+    shiftClock(device.dependencies, { seconds: 1 });
+    device.server.office.updateService(remoteId!, (content) => content);
+
+    expect(await refreshRows()).toEqual(['Rosa Bellini: sent', 'Aldo Bellini: office']);
+  });
+
+  it('shows a service whose receipt is lost once, beside its namesake', async () => {
     const { device, userRuntime, refreshRows } = await startList({
       async fetch(url, init) {
         const response = await fetch(url, init);
@@ -77,9 +90,10 @@ describe('the merged list', () => {
     });
     await seedQueuedService(userRuntime);
     await userRuntime.worker.run();
+    addOfficeService(device, 'Rosa');
 
-    expect(device.server.office.services.size).toBe(1);
-    expect(await refreshRows()).toEqual(['Rosa Bellini: to_send']);
+    expect(device.server.office.services.size).toBe(2);
+    expect(await refreshRows()).toEqual(['Rosa Bellini: office', 'Rosa Bellini: to_send']);
   });
 
   it("leaves out another home's services", async () => {
