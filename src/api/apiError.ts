@@ -1,17 +1,17 @@
 import type { ValidationError } from '@/shared/model/validationError';
 
 export type ApiFailure =
-  /** No answer from the office server: no connection, a timeout, a proxy or a captive portal. */
+  /** No response from the office server: no connection, a timeout, a proxy or a captive portal. */
   | { kind: 'network' }
   /** A 5xx or a 408. */
   | { kind: 'server' }
-  | { kind: 'rate_limited'; retryAfterMs: number; message: string }
-  | { kind: 'unauthorized'; code: string; message: string }
+  | { kind: 'rate_limited'; retryAfterMs: number }
+  | { kind: 'unauthorized' }
   | { kind: 'conflict'; remoteId: string; code: string; message: string }
   /** A 422. */
   | { kind: 'rejected'; errors: ValidationError[] }
   /** Any other 4xx. */
-  | { kind: 'refused'; status: number; code: string; message: string };
+  | { kind: 'refused'; code: string; message: string };
 
 /** Its `message` never quotes the server, whose text can name a person. */
 export class ApiError extends Error {

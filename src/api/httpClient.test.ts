@@ -21,6 +21,7 @@ function createClient(createResponse: () => Response) {
   const client = createHttpClient({
     serverUrl: 'https://office.test',
     getLanguage: () => 'it',
+    getTooLargeMessage: () => 'Too large',
     fetch,
     clock,
     onServerTime,
@@ -86,6 +87,7 @@ describe('a failure', () => {
     [500, errorBody, 'server'],
     [200, { portal: true }, 'network'],
     [401, { error: 'proxy login' }, 'network'],
+    [413, { error: 'proxy limit' }, 'refused'],
     [422, [], 'network'],
   ])('with status %i and body %j is of kind %s', async (status, body, kind) => {
     const { client } = createClient(() => Response.json(body, { status }));
@@ -106,7 +108,7 @@ describe('a failure', () => {
 describe('the Date header', () => {
   const headers = { Date: 'Sat, 08 Jan 2028 03:00:00 GMT' };
 
-  it('is reported for a valid answer', async () => {
+  it('is reported for a valid response', async () => {
     const { client, onServerTime } = createClient(() =>
       Response.json({ status: 'ok' }, { headers }),
     );

@@ -14,8 +14,10 @@ interface HttpClientOptions {
   fetch: Fetch;
   clock: Clock;
   getLanguage: () => Language;
-  /** Receives the `Date` header of each valid answer. A captive portal's clock is ignored. */
-  onServerTime?: (serverTime: Date) => void;
+  /** Returns the user's message for a 413 that has none of its own. */
+  getTooLargeMessage: () => string;
+  /** Receives the `Date` header of each valid response. A captive portal's clock is ignored. */
+  onServerTime: (serverTime: Date) => void;
 }
 
 export interface HttpRequest<Result> {
@@ -26,6 +28,8 @@ export interface HttpRequest<Result> {
   accessToken?: string;
   /** Covers the request and the whole response body. */
   timeoutMs?: number;
+  /** An abort is a failure of kind `network`. */
+  signal?: AbortSignal;
   /** Receives parsed JSON, the bytes of an image, or undefined for any other body. */
   responseSchema: z.ZodType<Result>;
 }
@@ -58,6 +62,7 @@ export function createHttpClient({
   fetch,
   clock,
   getLanguage,
+  getTooLargeMessage,
   onServerTime,
 }: HttpClientOptions): HttpClient {
   async function fetchWithBody(
@@ -82,15 +87,20 @@ export function createHttpClient({
     return [response, await readBody(response)];
   }
 
-  /** An abort does not settle a stalled body on a phone, so the timer itself rejects. */
+  /** On a phone, an abort does not settle a stalled body, so `failRequest` also rejects. */
   function fetchWithTimeout(request: HttpRequest<unknown>): Promise<[Response, unknown]> {
     return new Promise((resolve, reject) => {
       const controller = new AbortController();
-      const failRequest = (): void => {
+      const cancelTimer = clock.startTimer(failRequest, request.timeoutMs ?? REQUEST_TIMEOUT_MS);
+
+      function failRequest(): void {
+        cancelTimer();
         controller.abort();
         reject(new ApiError({ kind: 'network' }));
-      };
-      const cancelTimer = clock.startTimer(failRequest, request.timeoutMs ?? REQUEST_TIMEOUT_MS);
+      }
+
+      if (request.signal?.aborted) return failRequest();
+      request.signal?.addEventListener('abort', failRequest);
       fetchWithBody(request, controller.signal).finally(cancelTimer).then(resolve, failRequest);
     });
   }
@@ -100,12 +110,12 @@ export function createHttpClient({
 
     async sendRequest(request) {
       const [response, body] = await fetchWithTimeout(request);
-      if (!response.ok) throw new ApiError(classifyFailure(response, body));
+      if (!response.ok) throw new ApiError(classifyFailure(response, body, getTooLargeMessage()));
       const result = request.responseSchema.safeParse(body);
       if (!result.success) throw new ApiError({ kind: 'network' });
 
       const serverTimeMs = Date.parse(response.headers.get('Date') ?? '');
-      if (!Number.isNaN(serverTimeMs)) onServerTime?.(new Date(serverTimeMs));
+      if (!Number.isNaN(serverTimeMs)) onServerTime(new Date(serverTimeMs));
       return result.data;
     },
   };

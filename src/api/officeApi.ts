@@ -29,6 +29,7 @@ interface MediaUpload {
   mediaId: string;
   sha256: string;
   bytes: Uint8Array;
+  signal: AbortSignal;
 }
 
 interface MediaDownload {
@@ -103,13 +104,14 @@ export function createOfficeApi(
         ),
       }),
 
-    async uploadMedia(homeId, { localId, kind, mediaId, sha256, bytes }) {
+    async uploadMedia(homeId, { localId, kind, mediaId, sha256, bytes, signal }) {
       const { remoteKey } = await sendRequest({
         method: 'PUT',
         path: `/media/${localId}/${kind}`,
         query: { homeId, mediaId, sha256 },
         body: { contentType: mediaFormats[kind].contentType, data: bytes },
         timeoutMs: computeTransferTimeoutMs(bytes.length),
+        signal,
         responseSchema: mediaUploadResponseSchema.refine((upload) => upload.sha256 === sha256),
       });
       return remoteKey;

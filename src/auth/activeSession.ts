@@ -1,17 +1,32 @@
+import { noop } from 'es-toolkit/function';
 import { limitAsync } from 'es-toolkit/promise';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { ApiError, getApiFailure } from '@/api/apiError';
 import type { AccessTokenProvider } from '@/api/authorizedClient';
+import { waitWithTimeout } from '@/api/timeouts';
 import type { Clock } from '@/device/clock';
 import type { SecureEntry } from './secureEntry';
-import { isRefreshDue, isSessionExpired, type Session } from './session';
+import {
+  createAgeCheckpoint,
+  isAgeCheckpointDue,
+  isRefreshDue,
+  isSessionExpired,
+  type RefreshedSession,
+  type Session,
+} from './session';
+
+/** The splash screen can be waiting for this refresh. */
+const EXPIRED_REFRESH_TIMEOUT_MS = 5000;
 
 export interface ActiveSession extends AccessTokenProvider {
   store: StoreApi<Session>;
   selectHome(homeId: string): Promise<void>;
-  /** False once the session has expired, was revoked or was ended. */
-  isActive(): boolean;
-  /** Throws an `ApiError` of kind `unauthorized` unless `isActive`. */
+  /**
+   * Resolves to false once the session has expired, was revoked or was ended. The device's clock
+   * can be wrong, so an expired session first attempts a refresh.
+   */
+  checkValidity(): Promise<boolean>;
+  /** Throws an `ApiError` of kind `unauthorized` once the session was revoked or ended. */
   assertActive(): void;
   /** Refuses every later request, and the result of a refresh that is in flight. */
   end(): void;
@@ -22,7 +37,7 @@ interface ActiveSessionOptions {
   session: Session;
   entry: SecureEntry<Session>;
   clock: Clock;
-  requestRefresh: (refreshToken: string) => Promise<Omit<Session, 'selectedHomeId'>>;
+  requestRefresh: (refreshToken: string) => Promise<RefreshedSession>;
   /** The server answered 401 to a refresh. */
   onRevoked: () => void;
 }
@@ -33,31 +48,28 @@ export function createActiveSession(options: ActiveSessionOptions): ActiveSessio
   let pendingRefresh: Promise<string> | null = null;
   let hasEnded = false;
 
-  function isActive(): boolean {
-    return !hasEnded && !isSessionExpired(store.getState(), clock.now());
-  }
-
   function assertActive(): void {
-    if (!isActive())
-      throw new ApiError({ kind: 'unauthorized', code: 'session_ended', message: '' });
+    if (hasEnded) throw new ApiError({ kind: 'unauthorized' });
   }
 
-  /** Keeps a refresh, a change of home and the deletion from overwriting each other's entry. */
+  /** Keeps concurrent updates and the deletion from overwriting each other's entry. */
   const writeExclusively = limitAsync((write: () => Promise<void>) => write(), 1);
 
   // A token is stored before it is used, because its first use invalidates its predecessor.
-  function updateSession(changes: Partial<Session>): Promise<void> {
+  function updateSession(getChanges: (session: Session) => Partial<Session>): Promise<void> {
     return writeExclusively(async () => {
       assertActive();
-      await entry.write({ ...store.getState(), ...changes });
-      store.setState(changes);
+      const session = { ...store.getState(), ...getChanges(store.getState()) };
+      await entry.write(session);
+      store.setState(session);
     });
   }
 
   async function rotateTokens(): Promise<string> {
     try {
-      await updateSession(await requestRefresh(store.getState().refreshToken));
-      return store.getState().accessToken;
+      const refreshedSession = await requestRefresh(store.getState().refreshToken);
+      await updateSession(() => refreshedSession);
+      return refreshedSession.accessToken;
     } catch (error) {
       if (!hasEnded && getApiFailure(error)?.kind === 'unauthorized') {
         hasEnded = true;
@@ -69,19 +81,34 @@ export function createActiveSession(options: ActiveSessionOptions): ActiveSessio
     }
   }
 
-  async function getToken(isRefreshNeeded: boolean): Promise<string> {
+  async function getToken({ isRefreshNeeded }: { isRefreshNeeded: boolean }): Promise<string> {
     assertActive();
     if (isRefreshNeeded) pendingRefresh ??= rotateTokens();
     return pendingRefresh ?? store.getState().accessToken;
   }
 
+  async function checkValidity(): Promise<boolean> {
+    if (isSessionExpired(store.getState(), clock.now())) {
+      const refresh = getToken({ isRefreshNeeded: true }).catch(noop);
+      await waitWithTimeout(refresh, clock, EXPIRED_REFRESH_TIMEOUT_MS);
+    } else if (isAgeCheckpointDue(store.getState(), clock.now())) {
+      // A full disk must not end the session.
+      await updateSession((session) => ({
+        ageCheckpoint: createAgeCheckpoint(session, clock.now()),
+      })).catch(noop);
+    }
+    return !hasEnded && !isSessionExpired(store.getState(), clock.now());
+  }
+
   return {
     store,
-    isActive,
+    checkValidity,
     assertActive,
-    getAccessToken: () => getToken(isRefreshDue(store.getState(), clock.now())),
-    refreshAccessToken: (rejectedToken) => getToken(rejectedToken === store.getState().accessToken),
-    selectHome: (homeId) => updateSession({ selectedHomeId: homeId }),
+    getAccessToken: () =>
+      getToken({ isRefreshNeeded: isRefreshDue(store.getState(), clock.now()) }),
+    refreshAccessToken: (rejectedToken) =>
+      getToken({ isRefreshNeeded: rejectedToken === store.getState().accessToken }),
+    selectHome: (homeId) => updateSession(() => ({ selectedHomeId: homeId })),
     end() {
       hasEnded = true;
     },

@@ -4,13 +4,14 @@ import type { AuthApi } from '@/api/authApi';
 import type { AppDependencies } from '@/device/appDependencies';
 import type { LoginRequest, SessionResponse } from '@/shared/contract/auth';
 import { createSingleSignOn, type SsoCallback } from './singleSignOn';
+import type { DatabaseFailure } from './userDatabases';
 
 export type SignInFailure =
   | 'invalid_credentials'
   | 'rate_limited'
   | 'unreachable'
   | 'no_home'
-  | 'key_lost'
+  | DatabaseFailure
   | 'device_error'
   | 'sso_unknown_user'
   | 'sso_denied'

@@ -2,12 +2,14 @@ import { z } from 'zod';
 import type { SecureStore } from '@/device/secureStore';
 import type { User } from '@/shared/model/user';
 import { createSecureEntry } from './secureEntry';
+import { databaseFailureSchema } from './userDatabases';
 
 const lockedAccountSchema = z.object({
   userId: z.string(),
   displayName: z.string(),
-  reason: z.enum(['session_ended', 'key_lost']),
-  /** Zero when the key is lost, because the services cannot be counted. */
+  email: z.string(),
+  reason: z.enum(['session_ended', ...databaseFailureSchema.options]),
+  /** Zero when the database does not open, because the services cannot be counted. */
   unsentCount: z.number(),
 });
 
@@ -33,8 +35,14 @@ export function createLockedAccounts(secureStore: SecureStore): LockedAccounts {
 
   return {
     listAccounts,
-    addAccount: async ({ id: userId, displayName }, details) =>
-      entry.write([{ userId, displayName, ...details }, ...(await listOtherAccounts(userId))]),
-    removeAccount: async (userId) => entry.write(await listOtherAccounts(userId)),
+    addAccount: async ({ id: userId, displayName, email }, details) =>
+      entry.write([
+        { userId, displayName, email, ...details },
+        ...(await listOtherAccounts(userId)),
+      ]),
+    async removeAccount(userId) {
+      const isLocked = (await listAccounts()).some((account) => account.userId === userId);
+      if (isLocked) await entry.write(await listOtherAccounts(userId));
+    },
   };
 }

@@ -5,6 +5,8 @@ import { muggiaHome, sampleUsers } from '../../dev/sampleData/sampleAccounts';
 import { createStandInSession } from '../../dev/standIn/authRoutes';
 import { FIXTURE_NOW } from '../../test/support/fixtures/serviceFixtures';
 import {
+  createAgeCheckpoint,
+  createRefreshedSession,
   findSelectedHome,
   getExpiryWarningDayCount,
   isClockWrong,
@@ -13,21 +15,18 @@ import {
   type Session,
 } from './session';
 
-const YEAR_MS = milliseconds({ years: 1 });
+/** Returns a session that was refreshed at the server's `FIXTURE_NOW`. */
+function createSession(clockOffsetMs: number): Session {
+  const response = {
+    ...createStandInSession(sampleUsers.multiHome),
+    accessToken: new UnsecuredJWT().setExpirationTime(getTimeAfter({ minutes: 15 })).encode(),
+  };
+  const deviceTime = new Date(FIXTURE_NOW.getTime() - clockOffsetMs);
+  return { ...createRefreshedSession(response, deviceTime, clockOffsetMs), selectedHomeId: null };
+}
 
-const session: Session = {
-  ...createStandInSession(sampleUsers.multiHome),
-  accessToken: new UnsecuredJWT().setExpirationTime(getTimeAfter({ minutes: 15 })).encode(),
-  refreshedAtMs: FIXTURE_NOW.getTime(),
-  clockOffsetMs: 0,
-  selectedHomeId: null,
-};
-
-const slowClockSession = {
-  ...session,
-  refreshedAtMs: session.refreshedAtMs - YEAR_MS,
-  clockOffsetMs: YEAR_MS,
-};
+const session = createSession(0);
+const slowClockSession = createSession(milliseconds({ years: 1 }));
 
 function getTimeAfter(duration: Parameters<typeof milliseconds>[0]) {
   return new Date(FIXTURE_NOW.getTime() + milliseconds(duration));
@@ -44,6 +43,12 @@ describe('isSessionExpired', () => {
 
   it('counts 14 days on a clock that stays a year slow', () => {
     expect(isSessionExpired(slowClockSession, getTimeAfter({ years: -1, days: 14 }))).toBe(true);
+  });
+
+  it('keeps the session when a clock that lost its date is corrected', () => {
+    const ageCheckpoint = createAgeCheckpoint(session, new Date(0));
+
+    expect(isSessionExpired({ ...session, ageCheckpoint }, getTimeAfter({ days: 1 }))).toBe(false);
   });
 
   it('keeps the session when the user corrects a slow clock', () => {

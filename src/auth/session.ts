@@ -2,13 +2,18 @@ import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'dat
 import { attempt } from 'es-toolkit/util';
 import { jwtDecode } from 'jwt-decode';
 import { z } from 'zod';
-import { SESSION_LIFETIME_DAYS, sessionResponseSchema } from '@/shared/contract/auth';
+import {
+  SESSION_LIFETIME_DAYS,
+  type SessionResponse,
+  sessionResponseSchema,
+} from '@/shared/contract/auth';
 import type { FuneralHome } from '@/shared/model/user';
 
 const EXPIRY_WARNING_START_DAY = 10;
 const ACCESS_TOKEN_MARGIN_MS = 30_000;
 /** The offline lifetime restarts at least this often while online, whatever the token's expiry. */
 const MAX_REFRESH_INTERVAL_MS = millisecondsInHour;
+const AGE_CHECKPOINT_INTERVAL_MS = millisecondsInHour;
 const CLOCK_TOLERANCE_MS = 5 * millisecondsInMinute;
 
 export const sessionSchema = sessionResponseSchema.extend({
@@ -16,20 +21,46 @@ export const sessionSchema = sessionResponseSchema.extend({
   refreshedAtMs: z.number(),
   /** The server's time minus the device's, at `refreshedAtMs`. */
   clockOffsetMs: z.number(),
+  /** The session's age at a device time. Setting the clock back cannot reduce it. */
+  ageCheckpoint: z.object({ ageMs: z.number(), deviceTimeMs: z.number() }),
   /** Null until a user of several funeral homes chooses one. */
   selectedHomeId: z.string().nullable(),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-/**
- * Returns the time since the last refresh, which is negative after the clock was set back. A clock
- * that was wrong at the refresh may have been corrected since, so the age counts from the device's
- * or the server's time of the refresh, whichever is nearer to `now`.
- */
+/** The part of a session that each refresh replaces. */
+export type RefreshedSession = Omit<Session, 'selectedHomeId'>;
+
+export function createRefreshedSession(
+  response: SessionResponse,
+  now: Date,
+  clockOffsetMs: number,
+): RefreshedSession {
+  const refreshedAtMs = now.getTime();
+  const ageCheckpoint = { ageMs: 0, deviceTimeMs: refreshedAtMs };
+  return { ...response, refreshedAtMs, clockOffsetMs, ageCheckpoint };
+}
+
+/** Returns `now` minus the server's time of the last refresh: the age, if `now` is correct. */
+function computeServerAgeMs({ refreshedAtMs, clockOffsetMs }: Session, now: Date): number {
+  return now.getTime() - (refreshedAtMs + clockOffsetMs);
+}
+
+/** Returns the time since the last refresh, which is never less than at the checkpoint. */
 function computeSessionAgeMs(session: Session, now: Date): number {
-  const deviceAgeMs = now.getTime() - session.refreshedAtMs;
-  const serverAgeMs = deviceAgeMs - session.clockOffsetMs;
-  return Math.abs(serverAgeMs) < Math.abs(deviceAgeMs) ? serverAgeMs : deviceAgeMs;
+  const { ageMs, deviceTimeMs } = session.ageCheckpoint;
+  const deviceAgeMs = ageMs + Math.max(0, now.getTime() - deviceTimeMs);
+  // Correcting a slow clock moves it forward, which `deviceAgeMs` counts as elapsed time.
+  const serverAgeMs = computeServerAgeMs(session, now);
+  return serverAgeMs >= ageMs ? Math.min(serverAgeMs, deviceAgeMs) : deviceAgeMs;
+}
+
+export function isAgeCheckpointDue({ ageCheckpoint }: Session, now: Date): boolean {
+  return Math.abs(now.getTime() - ageCheckpoint.deviceTimeMs) > AGE_CHECKPOINT_INTERVAL_MS;
+}
+
+export function createAgeCheckpoint(session: Session, now: Date): Session['ageCheckpoint'] {
+  return { ageMs: computeSessionAgeMs(session, now), deviceTimeMs: now.getTime() };
 }
 
 function computeSessionAgeDays(session: Session, now: Date): number {
@@ -61,12 +92,12 @@ export function isRefreshDue(session: Session, now: Date): boolean {
 }
 
 /**
- * `clockOffsetMs` comes from the latest answer of the server. While it is null, the only evidence
+ * `clockOffsetMs` comes from the server's latest response. While it is null, the only evidence
  * of a wrong clock is a time before the last refresh.
  */
 export function isClockWrong(session: Session, now: Date, clockOffsetMs: number | null): boolean {
   return clockOffsetMs === null
-    ? computeSessionAgeMs(session, now) < -CLOCK_TOLERANCE_MS
+    ? computeServerAgeMs(session, now) < -CLOCK_TOLERANCE_MS
     : Math.abs(clockOffsetMs) > CLOCK_TOLERANCE_MS;
 }
 

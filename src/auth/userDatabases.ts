@@ -1,19 +1,29 @@
+import { z } from 'zod';
 import { type Database, openDatabase } from '@/db/database';
+import { NewerFormatError } from '@/db/databaseErrors';
 import type { AppDependencies } from '@/device/appDependencies';
 import { WrongDatabaseKeyError } from '@/device/sqlDriver';
 import { toHex } from '@/lib/toHex';
 
 const KEY_BYTE_COUNT = 32;
 
+export const databaseFailureSchema = z.enum(['key_lost', 'newer_format', 'unreadable']);
+export type DatabaseFailure = z.infer<typeof databaseFailureSchema>;
+
 /** One SQLCipher database and one random key for each user. Calls must not overlap. */
 interface UserDatabases {
   hasDatabase(userId: string): Promise<boolean>;
   /**
-   * Opens or creates the database. Resolves to null when it exists and its key is lost. It stays
-   * open after the session ends, so that the last autosave of an open wizard still commits.
+   * Opens or creates the database. It stays open after the session ends, so that the last autosave
+   * of an open wizard still commits.
    */
-  openDatabase(userId: string): Promise<Database | null>;
+  openDatabase(userId: string): Promise<Database>;
   deleteDatabase(userId: string): Promise<void>;
+}
+
+export function classifyDatabaseFailure(error: unknown): DatabaseFailure {
+  if (error instanceof WrongDatabaseKeyError) return 'key_lost';
+  return error instanceof NewerFormatError ? 'newer_format' : 'unreadable';
 }
 
 export function getDatabaseName(userId: string): string {
@@ -41,18 +51,13 @@ export function createUserDatabases({
     return keyHex;
   }
 
-  async function connectToDatabase(userId: string): Promise<Database | null> {
+  async function connectToDatabase(userId: string): Promise<Database> {
     // A key is created only with its database: a replacement would make unsent work unreadable.
     const keyHex = (await hasDatabase(userId))
       ? await secureStore.getItem(getKeyName(userId))
       : await createKey(userId);
-    if (keyHex === null) return null;
-    try {
-      return await openDatabase(await sqlDriver.openDatabase(getDatabaseName(userId), keyHex));
-    } catch (error) {
-      if (error instanceof WrongDatabaseKeyError) return null;
-      throw error;
-    }
+    if (keyHex === null) throw new WrongDatabaseKeyError();
+    return openDatabase(await sqlDriver.openDatabase(getDatabaseName(userId), keyHex));
   }
 
   return {
@@ -60,7 +65,7 @@ export function createUserDatabases({
 
     async openDatabase(userId) {
       const database = openDatabases.get(userId) ?? (await connectToDatabase(userId));
-      if (database) openDatabases.set(userId, database);
+      openDatabases.set(userId, database);
       return database;
     },
 

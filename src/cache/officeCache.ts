@@ -23,7 +23,7 @@ export interface OfficeCache {
   refreshRuleSet(homeId: string): Promise<RuleSet>;
   /** Downloads the rule set, the schedule, the first list page and the scheduled services. */
   refreshHome(homeId: string): Promise<void>;
-  deleteExpiredData(): Promise<void>;
+  deleteExpiredData(homeIds: string[]): Promise<void>;
 }
 
 export function createOfficeCache(
@@ -65,6 +65,6 @@ export function createOfficeCache(
       await officeCopies.prefetch(homeId, items);
     },
 
-    deleteExpiredData: () => deleteExpiredOfficeData(database, clock.now()),
+    deleteExpiredData: (homeIds) => deleteExpiredOfficeData(database, clock.now(), homeIds),
   };
 }

@@ -1,6 +1,7 @@
-import { uniqBy } from 'es-toolkit/array';
+import { chunk, uniqBy } from 'es-toolkit/array';
 import { getApiFailure } from '@/api/apiError';
 import type { OfficeApi } from '@/api/officeApi';
+import { waitWithTimeout } from '@/api/timeouts';
 import type { AccessLogRepository } from '@/db/accessLogRepository';
 import type { OfficeCopyRepository } from '@/db/officeCopyRepository';
 import type { Clock } from '@/device/clock';
@@ -9,6 +10,7 @@ import type { OfficeCopy } from '@/shared/contract/services';
 
 /** On a weak signal, a cached copy is shown after this long instead of the request's 15 s. */
 const CACHE_FALLBACK_TIMEOUT_MS = 2000;
+const PREFETCH_BATCH_SIZE = 4;
 
 export type OfficeCopyResult =
   | { kind: 'available'; copy: OfficeCopy; isCached: boolean }
@@ -68,14 +70,10 @@ export function createOfficeCopies({
     }
   }
 
-  function downloadWithTimeout(homeId: string, remoteId: string): Promise<OfficeCopyResult> {
-    return new Promise((resolve, reject) => {
-      const cancelTimer = clock.startTimer(
-        () => resolve({ kind: 'offline' }),
-        CACHE_FALLBACK_TIMEOUT_MS,
-      );
-      download(homeId, remoteId).finally(cancelTimer).then(resolve, reject);
-    });
+  async function prefetchCopy(homeId: string, item: ScheduleItem): Promise<void> {
+    if (!(await repository.isPrefetchNeeded(item.serviceRemoteId, item.serviceVersion))) return;
+    const copy = await requestCopy(homeId, item.serviceRemoteId, 'cache');
+    if (copy) await repository.savePrefetchedCopy(copy);
   }
 
   return {
@@ -86,8 +84,9 @@ export function createOfficeCopies({
       const cachedCopy = await repository.findCopy(homeId, remoteId);
       if (!cachedCopy) return download(homeId, remoteId);
 
-      const result = await downloadWithTimeout(homeId, remoteId);
-      if (result.kind !== 'offline') return result;
+      const pendingDownload = download(homeId, remoteId);
+      const result = await waitWithTimeout(pendingDownload, clock, CACHE_FALLBACK_TIMEOUT_MS);
+      if (result && result.kind !== 'offline') return result;
       await accessLog.recordOpen({ homeId, remoteId, localId: null });
       await repository.markCopiesUsed([remoteId]);
       return { kind: 'available', copy: cachedCopy, isCached: true };
@@ -96,10 +95,8 @@ export function createOfficeCopies({
     async prefetch(homeId, schedule) {
       const items = uniqBy(schedule, (item) => item.serviceRemoteId);
       await repository.markCopiesUsed(items.map((item) => item.serviceRemoteId));
-      for (const { serviceRemoteId, serviceVersion } of items) {
-        if (!(await repository.isPrefetchNeeded(serviceRemoteId, serviceVersion))) continue;
-        const copy = await requestCopy(homeId, serviceRemoteId, 'cache');
-        if (copy) await repository.savePrefetchedCopy(copy);
+      for (const batch of chunk(items, PREFETCH_BATCH_SIZE)) {
+        await Promise.all(batch.map((item) => prefetchCopy(homeId, item)));
       }
     },
   };

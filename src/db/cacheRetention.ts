@@ -10,14 +10,23 @@ const timeColumnsByTable = {
   office_copies: 'used_at',
 };
 
-/** The lifetime also counts forwards, or a row written under a fast clock would outlive it. */
-export function deleteExpiredOfficeData(database: Database, now: Date): Promise<void> {
+/** Deletes the rows that have outlived their lifetime, and those of a home not in `homeIds`. */
+export function deleteExpiredOfficeData(
+  database: Database,
+  now: Date,
+  homeIds: string[],
+): Promise<void> {
+  // The lifetime also counts forwards, or a row written under a fast clock would outlive it.
   const validRange = [-CACHE_LIFETIME_MS, CACHE_LIFETIME_MS].map((offsetMs) =>
     new Date(now.getTime() + offsetMs).toISOString(),
   );
   return database.write('cache', async (sql) => {
     for (const [table, column] of Object.entries(timeColumnsByTable)) {
-      await sql.run(`DELETE FROM ${table} WHERE ${column} NOT BETWEEN ? AND ?`, validRange);
+      await sql.run(
+        `DELETE FROM ${table}
+         WHERE ${column} NOT BETWEEN ? AND ? OR home_id NOT IN (SELECT value FROM json_each(?))`,
+        [...validRange, JSON.stringify(homeIds)],
+      );
     }
   });
 }

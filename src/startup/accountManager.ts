@@ -6,17 +6,26 @@ import { createActiveSession } from '@/auth/activeSession';
 import type { SignInResult } from '@/auth/authenticator';
 import { createLockedAccounts, type LockedAccount } from '@/auth/lockedAccounts';
 import { createSecureEntry } from '@/auth/secureEntry';
-import { type Session, sessionSchema } from '@/auth/session';
-import { createUserDatabases } from '@/auth/userDatabases';
+import {
+  createRefreshedSession,
+  type RefreshedSession,
+  type Session,
+  sessionSchema,
+} from '@/auth/session';
+import {
+  classifyDatabaseFailure,
+  createUserDatabases,
+  type DatabaseFailure,
+} from '@/auth/userDatabases';
 import { deleteAllOfficeData } from '@/db/cacheRetention';
 import type { AppDependencies } from '@/device/appDependencies';
 import type { SessionResponse } from '@/shared/contract/auth';
 import { signOutUser } from './signOutUser';
-import { createUserRuntime, type UserRuntime } from './userRuntime';
+import { startUserRuntime, type UserRuntime } from './userRuntime';
 
 export type AccountState =
   | { status: 'starting' }
-  /** The secure store or the database could not be read. Nothing was changed. */
+  /** The secure store is unavailable. The next `checkSession` tries again. */
   | { status: 'failed' }
   | { status: 'signed_out'; lockedAccounts: LockedAccount[] }
   | { status: 'signed_in'; userRuntime: UserRuntime };
@@ -24,7 +33,7 @@ export type AccountState =
 /** Decides who is signed in. Its operations run one at a time, in call order. */
 export interface AccountManager {
   store: StoreApi<AccountState>;
-  /** Restores the stored session, and ends it if it has expired. Makes no request. */
+  /** Restores the stored session, and ends it if it is no longer valid. Never rejects. */
   checkSession(): Promise<void>;
   /** Signs in once the rule set of every home is cached. Rejects with an `ApiError`. */
   startSession(response: SessionResponse): Promise<SignInResult>;
@@ -56,32 +65,42 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
       .finally(() => mutex.release());
   const reportError = (error: unknown): void => crashReporter.reportError(error, 'session');
 
-  function addTimestamps(response: SessionResponse): Omit<Session, 'selectedHomeId'> {
-    return { ...response, refreshedAtMs: clock.now().getTime(), clockOffsetMs: getClockOffsetMs() };
-  }
+  const addTimestamps = (response: SessionResponse): RefreshedSession =>
+    createRefreshedSession(response, clock.now(), getClockOffsetMs());
 
   async function setSignedOut(): Promise<void> {
     const accounts = await lockedAccounts.listAccounts();
     store.setState({ status: 'signed_out', lockedAccounts: accounts }, true);
   }
 
-  /** Resolves to null, and locks the account, when the key of its database is lost. */
-  async function openUserRuntime(session: Session): Promise<UserRuntime | null> {
-    const database = await databases.openDatabase(session.user.id);
-    if (!database) {
-      await lockedAccounts.addAccount(session.user, { reason: 'key_lost', unsentCount: 0 });
-      await sessionEntry.delete();
-      await setSignedOut();
-      return null;
-    }
-    const activeSession = createActiveSession({
-      session,
+  async function setSignedIn(userRuntime: UserRuntime): Promise<void> {
+    await lockedAccounts.removeAccount(userRuntime.session.store.getState().user.id);
+    store.setState({ status: 'signed_in', userRuntime }, true);
+  }
+
+  /**
+   * A database that does not open locks its account. The stored tokens stay, because the failure
+   * can be temporary and a new sign-in needs a connection.
+   */
+  async function openAccount(storedSession: Session): Promise<UserRuntime | DatabaseFailure> {
+    const { user } = storedSession;
+    const session = createActiveSession({
+      session: storedSession,
       clock,
       entry: sessionEntry,
       requestRefresh: (refreshToken) => authApi.refreshSession(refreshToken).then(addTimestamps),
       onRevoked: () => void checkSession(),
     });
-    return createUserRuntime({ dependencies, httpClient, database, session: activeSession });
+    try {
+      const database = await databases.openDatabase(user.id);
+      return await startUserRuntime({ dependencies, httpClient, database, session });
+    } catch (error) {
+      reportError(error);
+      const reason = classifyDatabaseFailure(error);
+      await lockedAccounts.addAccount(user, { reason, unsentCount: 0 });
+      await setSignedOut();
+      return reason;
+    }
   }
 
   /** Ends the session and deletes the office's data. The user's own services stay. */
@@ -95,33 +114,32 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
     await setSignedOut();
   }
 
-  async function restoreUserRuntime(): Promise<UserRuntime | null> {
+  /** Entries outlive their database after its removal and, on iOS, after an uninstall. */
+  async function deleteOrphanedEntries(): Promise<void> {
     const session = await sessionEntry.read();
-    if (session && (await databases.hasDatabase(session.user.id))) {
-      const userRuntime = await openUserRuntime(session);
-      await userRuntime?.cacheStore.getState().reloadCache();
-      return userRuntime;
-    }
-    // The iOS keychain survives an uninstall, so its entries can outlive their databases.
-    if (session) await sessionEntry.delete();
+    if (session && !(await databases.hasDatabase(session.user.id))) await sessionEntry.delete();
     for (const { userId } of await lockedAccounts.listAccounts()) {
       if (!(await databases.hasDatabase(userId))) await lockedAccounts.removeAccount(userId);
     }
-    await setSignedOut();
-    return null;
+  }
+
+  async function restoreSession(): Promise<void> {
+    await deleteOrphanedEntries();
+    const session = await sessionEntry.read();
+    if (!session) return setSignedOut();
+    const userRuntime = await openAccount(session);
+    if (typeof userRuntime === 'string') return;
+    if (await userRuntime.session.checkValidity()) await setSignedIn(userRuntime);
+    else await lockAccount(userRuntime);
   }
 
   function checkSession(): Promise<void> {
     return runExclusively(async () => {
       const state = store.getState();
-      if (state.status === 'signed_out') return;
       try {
-        const userRuntime =
-          state.status === 'signed_in' ? state.userRuntime : await restoreUserRuntime();
-        if (!userRuntime) return;
-        if (!userRuntime.session.isActive()) await lockAccount(userRuntime);
-        else if (state.status !== 'signed_in')
-          store.setState({ status: 'signed_in', userRuntime }, true);
+        if (state.status !== 'signed_in') return await restoreSession();
+        const isValid = await state.userRuntime.session.checkValidity();
+        if (!isValid) await lockAccount(state.userRuntime);
       } catch (error) {
         reportError(error);
         store.setState({ status: 'failed' }, true);
@@ -134,19 +152,18 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
     const [firstHome, secondHome] = response.homes;
     if (!firstHome) return 'no_home';
     const selectedHomeId = secondHome ? null : firstHome.id;
-    const userRuntime = await openUserRuntime({ ...addTimestamps(response), selectedHomeId });
-    if (!userRuntime) return 'key_lost';
+    const userRuntime = await openAccount({ ...addTimestamps(response), selectedHomeId });
+    if (typeof userRuntime === 'string') return userRuntime;
     try {
       await Promise.all(response.homes.map(({ id }) => userRuntime.cache.refreshRuleSet(id)));
       await userRuntime.cacheStore.getState().reloadCache();
       await sessionEntry.write(userRuntime.session.store.getState());
-      await lockedAccounts.removeAccount(response.user.id);
+      await setSignedIn(userRuntime);
+      return 'signed_in';
     } catch (error) {
       userRuntime.stop();
       throw error;
     }
-    store.setState({ status: 'signed_in', userRuntime }, true);
-    return 'signed_in';
   }
 
   async function signOut(discardUnsent: boolean): Promise<boolean> {
@@ -167,7 +184,7 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
       runExclusively(async () => {
         if (store.getState().status !== 'signed_out') return;
         await databases.deleteDatabase(userId);
-        await lockedAccounts.removeAccount(userId);
+        await deleteOrphanedEntries();
         await setSignedOut();
       }),
   };

@@ -28,7 +28,7 @@ export interface Runtime {
   connectionStore: StoreApi<ConnectionState>;
   accounts: AccountManager;
   authenticator: Authenticator;
-  /** Resolves once the preferences and the stored session are read. It waits for no request. */
+  /** Resolves once the preferences and the stored session are read. */
   whenStarted: Promise<unknown>;
   /** Checks the session, sends what is due and refreshes the cache. Never rejects. */
   runSync(options?: { skipBackoff: boolean }): Promise<void>;
@@ -66,6 +66,7 @@ export function createRuntime(dependencies: AppDependencies): Runtime {
   const httpClient = createHttpClient({
     ...dependencies,
     getLanguage,
+    getTooLargeMessage: () => i18n.t('queue.tooLarge'),
     onServerTime: (serverTime) =>
       connectionStore.setState({ clockOffsetMs: serverTime.getTime() - clock.now().getTime() }),
   });

@@ -26,6 +26,9 @@ export function startSyncTriggers(runtime: Runtime): Unsubscribe {
     }),
     network.subscribe((isOnline) => {
       connectionStore.setState({ isOnline });
+      const account = accounts.store.getState();
+      // A socket of the previous network can stall without an error.
+      if (account.status === 'signed_in') account.userRuntime.worker.abortUpload();
       if (isOnline) triggerSync({ skipBackoff: true });
     }),
     lifecycle.subscribe((isForeground) => {

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import type { StoreApi } from 'zustand/vanilla';
 import type { HttpClient } from '@/api/httpClient';
 import { createOfficeApi, type OfficeApi } from '@/api/officeApi';
@@ -14,8 +15,13 @@ import {
 import { createServiceRepository, type ServiceRepository } from '@/db/serviceRepository';
 import type { AppDependencies } from '@/device/appDependencies';
 import { type CacheState, createCacheStore } from '@/stores/cacheStore';
-import { createSendQueueStore, type SendQueueStore } from '@/stores/sendQueueStore';
+import {
+  createSendQueueStore,
+  type SendQueueState,
+  type SendQueueStore,
+} from '@/stores/sendQueueStore';
 import { createSendWorker, type SendWorker } from '@/sync/sendWorker';
+import { deletePristineDrafts } from './deletePristineDrafts';
 
 /** Everything that exists while one user is signed in. */
 export interface UserRuntime {
@@ -50,39 +56,49 @@ function bindToSession(httpClient: HttpClient, session: ActiveSession): HttpClie
   };
 }
 
-export function createUserRuntime({
+function hasPendingSend({ services }: SendQueueState): boolean {
+  return services.some(({ status }) => status !== 'to_correct');
+}
+
+/** Rejects, with nothing started, when the database cannot be read. */
+export async function startUserRuntime({
   dependencies,
   httpClient,
   database,
   session,
-}: UserRuntimeOptions): UserRuntime {
-  const { crashReporter } = dependencies;
+}: UserRuntimeOptions): Promise<UserRuntime> {
+  const { clock, crashReporter } = dependencies;
   const userDependencies = { ...dependencies, database };
   const api = createOfficeApi(bindToSession(httpClient, session), session);
   const services = createServiceRepository(userDependencies);
-  // The worker keeps a late response: a receipt must settle its service, session or not.
-  const worker = createSendWorker({
-    ...userDependencies,
-    api: createOfficeApi(httpClient, session),
-  });
   const cache = createOfficeCache(userDependencies, api);
-  const queueStore = createSendQueueStore({ services, worker, crashReporter });
   const cacheStore = createCacheStore({
     cache,
     crashReporter,
     getHomeIds: () => session.store.getState().user.homeIds,
   });
-  const { reloadCache, refreshCache } = cacheStore.getState();
+  const { reloadCache, refreshCache, expireCache } = cacheStore.getState();
 
+  // A corrupt file fails only when the damaged table is read.
+  await Promise.all([reloadCache(), services.listUnsent()]);
+  await deletePristineDrafts(services, cacheStore.getState().ruleSets, clock.now()).catch(
+    (error: unknown) => crashReporter.reportError(error, 'deletePristineDrafts'),
+  );
+
+  const worker = createSendWorker({ ...userDependencies, api });
+  const queueStore = createSendQueueStore({ services, worker, crashReporter });
   const subscriptions = [
     queueStore.stopMirroring,
     database.subscribe('cache', () => {
       reloadCache().catch((error: unknown) => crashReporter.reportError(error, 'reloadCache'));
     }),
-    // An accepted service leaves the queue, and can add a transfer or a funeral to the schedule.
+    // An acceptance can extend the schedule, and a rejection can come from a new rule set.
     queueStore.subscribe((queue, previousQueue) => {
-      const isDrained = queue.services.every(({ status }) => status === 'to_correct');
-      if (isDrained && queue.services.length < previousQueue.services.length) void refreshCache();
+      if (hasPendingSend(previousQueue) && !hasPendingSend(queue)) void refreshCache();
+    }),
+    // A token refresh reports the homes that the office has added or removed.
+    session.store.subscribe(({ user }, { user: previousUser }) => {
+      if (!isEqual(user.homeIds, previousUser.homeIds)) void expireCache().then(refreshCache);
     }),
   ];
 

@@ -12,7 +12,7 @@ export interface CacheState extends CacheSnapshot {
   reloadCache: () => Promise<void>;
   /** Downloads the office data of every home. Never rejects. */
   refreshCache: () => Promise<void>;
-  /** Deletes what has outlived its lifetime. Never rejects. */
+  /** Deletes expired data, and that of a home that the user has left. Never rejects. */
   expireCache: () => Promise<void>;
 }
 
@@ -53,7 +53,7 @@ export function createCacheStore({
 
     expireCache: () =>
       cache
-        .deleteExpiredData()
+        .deleteExpiredData(getHomeIds())
         .catch((error: unknown) => crashReporter.reportError(error, 'expireCache')),
   }));
 }

@@ -17,6 +17,7 @@ export interface SendContext extends Pick<AppDependencies, 'clock' | 'network' |
   outbox: OutboxRepository;
   media: MediaRepository;
   accessLog: AccessLogRepository;
+  createUploadSignal: () => AbortSignal;
   reportProgress: (progress: UploadProgress | null) => void;
   reportError: (error: unknown) => void;
 }

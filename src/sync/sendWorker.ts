@@ -31,7 +31,9 @@ export interface SendWorker {
   ): Promise<void>;
   /** Sends each due service, oldest first, and then the access log. Never rejects. */
   run(options?: { skipBackoff?: boolean }): Promise<void>;
-  /** Writes nothing further. The next worker resumes an attempt that this cuts short. */
+  /** Fails the upload in flight, whose timeout can be many minutes. A post is never aborted. */
+  abortUpload(): void;
+  /** Writes nothing further. The next worker resumes an attempt that this interrupts. */
   stop(): void;
 }
 
@@ -44,8 +46,9 @@ export function createSendWorker(dependencies: SendWorkerDependencies): SendWork
   let isStopped = false;
   let shouldSkipBackoff = false;
   let cancelRetryTimer: CancelTimer | null = null;
+  let uploadController: AbortController | null = null;
 
-  // A request can outlive its session. Its late answer must not disturb the next worker's attempt.
+  // A request can outlive its session. Its response must not alter the next worker's attempt.
   const database: Database = {
     ...dependencies.database,
     async write(topic, operation) {
@@ -62,6 +65,10 @@ export function createSendWorker(dependencies: SendWorkerDependencies): SendWork
     outbox: createOutboxRepository({ database, clock }),
     media: createMediaRepository({ database }),
     accessLog: createAccessLogRepository({ ...dependencies, database }),
+    createUploadSignal() {
+      uploadController = new AbortController();
+      return uploadController.signal;
+    },
     reportProgress: (progress) => progressStore.setState({ progress }),
     reportError(error) {
       if (!isStopped) crashReporter.reportError(error, 'send');
@@ -103,9 +110,12 @@ export function createSendWorker(dependencies: SendWorkerDependencies): SendWork
       return requestRun();
     },
 
+    abortUpload: () => uploadController?.abort(),
+
     stop() {
       isStopped = true;
       cancelRetryTimer?.();
+      uploadController?.abort();
     },
   };
 }

@@ -7,7 +7,7 @@ import type { SendContext } from './sendContext';
  * their remote keys. Each key is stored at once, so a later attempt resumes at the next image.
  */
 export async function uploadMedia(
-  { api, media, reportProgress }: SendContext,
+  { api, media, createUploadSignal, reportProgress }: SendContext,
   { service: { localId, homeId }, submission }: SendAttempt,
 ): Promise<ServiceContent> {
   const content = structuredClone(submission.content);
@@ -22,7 +22,8 @@ export async function uploadMedia(
     if (!bytes) continue;
 
     reportProgress({ localId, uploadNumber: index + 1, uploadCount: localMedia.length });
-    reference.remoteKey = await api.uploadMedia(homeId, { localId, kind, mediaId, sha256, bytes });
+    const upload = { localId, kind, mediaId, sha256, bytes, signal: createUploadSignal() };
+    reference.remoteKey = await api.uploadMedia(homeId, upload);
     await media.saveRemoteKey(mediaId, reference.remoteKey);
   }
   reportProgress(null);

@@ -2,7 +2,7 @@ import { createDecipheriv } from 'node:crypto';
 
 // SQLCipher 4: each page is AES-256-CBC and ends with its IV and an HMAC-SHA512. The file starts
 // with a plaintext salt.
-const PAGE_BYTES = 4096;
+export const PAGE_BYTES = 4096;
 const SALT_BYTES = 16;
 const IV_BYTES = 16;
 const HMAC_BYTES = 64;

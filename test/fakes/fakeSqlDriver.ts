@@ -1,10 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  statSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { SqlConnection } from '@/device/sqlDriver';
 import { unlockDatabase } from '@/device/unlockDatabase';
-import { decryptPages } from './decryptPages';
+import { decryptPages, PAGE_BYTES } from './decryptPages';
 import { openNodeSqlConnection } from './nodeSqlConnection';
 
 const WRITE_PATTERN = /\b(INSERT|UPDATE|DELETE|REPLACE|CREATE|ALTER|DROP)\s/i;
@@ -57,6 +65,12 @@ export function createFakeSqlDriver() {
     /** `hook` runs before each statement. It can record it, throw, or kill the process. */
     setStatementHook(hook: typeof statementHook) {
       statementHook = hook;
+    },
+    /** Overwrites every page but the first, so that the key still opens the file. */
+    corruptFiles() {
+      for (const path of listFileNames().map(getPath)) {
+        writeFileSync(path, readFileSync(path).fill(0xff, PAGE_BYTES));
+      }
     },
     listFileNames,
     /** Returns every file as it is on disk, journals included. */

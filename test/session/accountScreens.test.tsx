@@ -98,6 +98,7 @@ describe('a session that expires under an open wizard', () => {
     const app = await renderApp({ draft: { step: 'deceased' } });
     await screen.findByLabelText('First name');
     typeInField('First name', 'Rosetta');
+    app.server.setNextAnswer({ route: 'POST /auth/refresh', answer: 401 });
     shiftClock(app.dependencies, { days: 14 });
     await act(() => app.runtime.runSync());
     await screen.findByText(/1 unsent service is safe on this device/);

@@ -14,8 +14,10 @@ function isTextOnDisk({ dependencies }: TestDevice, text: string) {
 }
 
 async function expireSession(device: TestDevice) {
+  device.dependencies.network.setOnline(false);
   shiftClock(device.dependencies, { days: 14 });
   await device.restartRuntime();
+  device.dependencies.network.setOnline(true);
 }
 
 async function revokeSession({ server, dependencies, runtime }: TestDevice) {
@@ -55,6 +57,27 @@ describe('a stored session', () => {
 
     expect(device.getAccount().status).toBe('signed_out');
   });
+
+  it('gains no time from a clock that is set back', async () => {
+    const device = await startDevice({ isOnline: false });
+
+    for (const days of [13, -10, 1]) {
+      shiftClock(device.dependencies, { days });
+      await device.restartRuntime();
+    }
+
+    expect(device.getAccount().status).toBe('signed_out');
+  });
+
+  it('expires when its last refresh gets no response within 5 s', async () => {
+    const { server, dependencies, runtime, getAccount } = await startDevice();
+    server.setNextAnswer({ route: 'POST /auth/refresh', answer: 'timeout' });
+    shiftClock(dependencies, { days: 14 });
+
+    await Promise.all([runtime.accounts.checkSession(), dependencies.clock.advance(5000)]);
+
+    expect(getAccount().status).toBe('signed_out');
+  });
 });
 
 describe.each([
@@ -80,7 +103,7 @@ describe.each([
     });
   });
 
-  it('the cached office data is gone', async () => {
+  it('the cached office data is deleted', async () => {
     const { device } = await startLockedDevice();
 
     expect(isTextOnDisk(device, OFFICE_NAME)).toBe(false);
@@ -197,6 +220,42 @@ describe('sign-out', () => {
 
     expect([...device.server.office.accessLog.values()]).toMatchObject([{ localId }]);
   });
+
+  it('waits at most 3 s for the upload of the access log', async () => {
+    const device = await startDevice();
+    await seedDraft(device.getUserRuntime());
+    device.server.setNextAnswer({ route: 'POST /access-log', answer: 'timeout' });
+
+    void device.runtime.accounts.signOut({ discardUnsent: true });
+    await vi.waitUntil(() => device.server.requests.length > 0, 20_000);
+    await device.dependencies.clock.advance(3000);
+
+    await expect.poll(() => device.getAccount().status, { timeout: 20_000 }).toBe('signed_out');
+  });
+
+  it.each(['/media/', '/services?'])(
+    'leaves no trace of a service that is discarded during a request to %s',
+    async (urlPart) => {
+      const device: TestDevice = await startDevice({
+        services: [],
+        async fetch(url, init) {
+          const response = await fetch(url, init);
+          if (init.method !== 'GET' && url.includes(urlPart)) {
+            await device.runtime.accounts.signOut({ discardUnsent: true });
+          }
+          return response;
+        },
+      });
+      await seedQueuedService(device.getUserRuntime());
+
+      await device.runtime.runSync();
+      await device.runtime.accounts.checkSession();
+
+      expect(isTextOnDisk(device, 'Bellini')).toBe(false);
+      expect(device.dependencies.notifier.calls).toEqual([]);
+      expect(device.dependencies.crashReporter.reports).toEqual([]);
+    },
+  );
 
   it('deletes the temporary images', async () => {
     const { runtime, dependencies } = await startDevice();

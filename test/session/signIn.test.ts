@@ -56,7 +56,15 @@ describe('password sign-in', () => {
     const device = await startDevice({ user: null });
     device.dependencies.sqlDriver.setWritesFailing(true);
 
+    expect(await device.signIn(operator)).toBe('unreadable');
+  });
+
+  it('creates no database when its key cannot be stored', async () => {
+    const device = await startDevice({ user: null });
+    device.dependencies.secureStore.setFailing({ writes: true });
+
     expect(await device.signIn(operator)).toBe('device_error');
+    expect(device.dependencies.sqlDriver.listFileNames()).toEqual([]);
   });
 
   it('refuses a user who has no home', async () => {

@@ -32,13 +32,23 @@ describe('the wipe', () => {
     });
   });
 
-  it('takes the base copy and the cached office copy of an edit', async ({ home, phone }) => {
+  it('deletes the base copy and the cached office copy of an edit', async ({ home, phone }) => {
     const copy = await createService(home.operator);
     await phone.app.officeCopies.open(home.id, copy.remoteId);
     await phone.queueEdit(copy, changeFields(copy, { 'death.doctor': 'Dott. Sartori' }));
 
     await phone.retryNow();
 
+    expect(phone.device.sqlDriver.readDecryptedBytes().includes('Ferrante')).toBe(false);
+  });
+
+  it('is not undone by the download of the schedule', async ({ home, phone }) => {
+    const fields = { 'funeral.dateTime': '2027-01-11T09:00:00.000Z' };
+    await phone.queueService(createRecordedService({ fields }));
+
+    await phone.syncUntilIdle();
+
+    expect(phone.app.cacheStore.getState().schedules[home.id].items).toHaveLength(1);
     expect(phone.device.sqlDriver.readDecryptedBytes().includes('Ferrante')).toBe(false);
   });
 
@@ -107,7 +117,7 @@ describe('the access log', () => {
     }
   }
 
-  it('travels with the next send', async ({ server, home, phone }) => {
+  it('is uploaded with the next send', async ({ server, home, phone }) => {
     await recordOpens(phone, home.id, 1);
     await phone.queueService();
 
@@ -120,7 +130,7 @@ describe('the access log', () => {
     expect(phone.listRequests('POST /access-log')).toEqual([]);
   });
 
-  it('travels in batches of at most 50 entries', async ({ home, phone }) => {
+  it('is uploaded in batches of at most 50 entries', async ({ home, phone }) => {
     await recordOpens(phone, home.id, 60);
 
     await phone.app.worker.run();
@@ -158,7 +168,7 @@ describe('notifications', () => {
     ]);
   });
 
-  it('are asked for at the first Send only', async ({ phone }) => {
+  it('have their permission requested at the first Send only', async ({ phone }) => {
     const { permission } = phone.device.notifier;
     permission.setPromptAnswer('askable');
     await phone.runtime.runSync();

@@ -12,13 +12,13 @@ export function LockedAccountCard({ account }: { account: LockedAccount }): Reac
   const { accounts } = useRuntime();
   const confirm = useConfirm();
   const showFailure = useFailureDialog('removeAccount');
-  const { userId, displayName: name, unsentCount: count } = account;
-  const isKeyLost = account.reason === 'key_lost';
+  const { userId, displayName: name, reason, unsentCount: count } = account;
+  const isReadable = reason === 'session_ended';
 
   async function removeAccount(): Promise<void> {
     const isConfirmed = await confirm({
       title: t('signIn.removal.title', { name }),
-      message: isKeyLost ? t('signIn.removal.keyLost') : t('signIn.removal.message', { count }),
+      message: isReadable ? t('signIn.removal.message', { count }) : t('signIn.removal.unreadable'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
     });
@@ -26,13 +26,15 @@ export function LockedAccountCard({ account }: { account: LockedAccount }): Reac
   }
 
   return (
-    <Card tone={isKeyLost ? 'warning' : undefined}>
+    <Card tone={isReadable ? undefined : 'warning'}>
       <Row
         strong
-        icon={isKeyLost ? 'warning-outline' : 'shield-checkmark-outline'}
-        iconColor={isKeyLost ? 'warning' : 'success'}
+        icon={isReadable ? 'shield-checkmark-outline' : 'warning-outline'}
+        iconColor={isReadable ? 'success' : 'warning'}
         title={name}
-        subtitle={isKeyLost ? t('signIn.keyLost') : t('signIn.sessionEnded', { count })}
+        subtitle={
+          isReadable ? t('signIn.sessionEnded', { count }) : t(`signIn.databaseFailures.${reason}`)
+        }
       />
       <Row
         icon="trash-outline"

@@ -8,6 +8,8 @@ export const queue = {
     earlier: 'Returned on {{date}} at {{time}}',
   },
   reference: 'Ref. {{reference}}',
+  tooLarge:
+    "This service is too large for the office's system. Remove the photo, or ask the office to raise its upload limit.",
   reopen: {
     label: 'Reopen',
     hint: 'Takes this service back to a draft',

@@ -10,6 +10,8 @@ export const queue: typeof en = {
     earlier: 'Restituito il {{date}} alle {{time}}',
   },
   reference: 'Rif. {{reference}}',
+  tooLarge:
+    "Il servizio è troppo grande per il gestionale. Rimuovi la foto o chiedi all'ufficio di alzare il limite di caricamento.",
   reopen: {
     label: 'Riapri',
     hint: 'Riporta il servizio in bozza',

@@ -20,8 +20,14 @@ export const signIn: typeof en = {
     'La sessione è scaduta. 1 servizio non inviato è al sicuro su questo dispositivo. Accedi di nuovo per continuare.',
   sessionEnded_other:
     'La sessione è scaduta. {{count}} servizi non inviati sono al sicuro su questo dispositivo. Accedi di nuovo per continuare.',
-  keyLost:
-    'Il dispositivo non ha più la chiave dei dati di questo account: può succedere dopo il ripristino di un backup. I servizi già inviati sono al sicuro in ufficio.',
+  databaseFailures: {
+    key_lost:
+      'Il dispositivo non ha più la chiave dei dati di questo account: può succedere dopo il ripristino di un backup. I servizi già inviati sono al sicuro in ufficio.',
+    newer_format:
+      "I dati di questo account sono di una versione più recente di Cipresso. Aggiorna l'app per aprirli. Non è andato perso nulla.",
+    unreadable:
+      'Il dispositivo non riesce a leggere i dati di questo account. Prima di rimuoverli, libera spazio e riavvia il dispositivo. I servizi già inviati sono al sicuro in ufficio.',
+  },
   removal: {
     action: 'Rimuovi i dati di questo account',
     title: 'Rimuovere i dati di {{name}}?',
@@ -30,7 +36,7 @@ export const signIn: typeof en = {
       "1 servizio non inviato sarà eliminato e non arriverà in ufficio. L'operazione è definitiva.",
     message_other:
       "{{count}} servizi non inviati saranno eliminati e non arriveranno in ufficio. L'operazione è definitiva.",
-    keyLost: "I servizi non inviati andranno registrati di nuovo. L'operazione è definitiva.",
+    unreadable: "I servizi non inviati andranno registrati di nuovo. L'operazione è definitiva.",
   },
   failures: {
     invalid_credentials: "L'email o la password non è corretta.",
@@ -39,6 +45,9 @@ export const signIn: typeof en = {
     no_home:
       "Questo account non appartiene a un'impresa funebre. Chiedi all'ufficio di aggiungerlo.",
     key_lost: 'Riavvia il dispositivo e riprova. Se non basta, rimuovi i dati di questo account.',
+    newer_format: 'Aggiorna Cipresso per accedere a questo account.',
+    unreadable:
+      'Libera spazio e riavvia il dispositivo. Se non basta, rimuovi i dati di questo account.',
     device_error: "Il dispositivo non ha potuto salvare l'accesso. Libera spazio e riprova.",
     sso_unknown_user: "Nel gestionale non c'è un account con questa email. Chiedilo all'ufficio.",
     sso_denied: "L'accesso unico non è stato completato. Riprova.",

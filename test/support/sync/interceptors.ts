@@ -13,6 +13,8 @@ export const forwardRequest: Interceptor = ({ forward }) => forward();
 
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('fetch failed'));
 
+export const stallRequest: Interceptor = () => new Promise(() => {});
+
 export const dropResponse: Interceptor = async (request) => {
   await (await request.forward()).text();
   return dropRequest(request);
