@@ -2,7 +2,9 @@ import { capitalizePlace } from './capitalization';
 
 type PlaceTableModule = typeof import('@marketto/belfiore-connector-embedded');
 
-const COUNTRY_CODE_PREFIX = 'Z';
+export function isCountryCode(birthPlaceCode: string): boolean {
+  return birthPlaceCode.startsWith('Z');
+}
 
 /** Ten names in the table hold UTF-8 that was decoded as Latin-1. Two of them lost byte A0. */
 function repairEncoding(name: string): string {
@@ -14,6 +16,7 @@ function repairEncoding(name: string): string {
 /**
  * Returns the municipality or country that a tax code's `birthPlaceCode` names, or null for a code
  * that the table lacks. An abolished place has its own code and keeps its name: G778 is "Pola".
+ * A renamed place keeps its code, and the table has only its latest name.
  */
 export async function findBirthPlaceName(birthPlaceCode: string): Promise<string | null> {
   // An inline require defers the 237 kB table to its first use, and keeps it in the main bundle.
@@ -23,5 +26,5 @@ export async function findBirthPlaceName(birthPlaceCode: string): Promise<string
   if (!place) return null;
 
   const name = repairEncoding(place.name);
-  return birthPlaceCode.startsWith(COUNTRY_CODE_PREFIX) ? name : capitalizePlace(name);
+  return isCountryCode(birthPlaceCode) ? name : capitalizePlace(name);
 }

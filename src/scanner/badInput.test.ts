@@ -1,8 +1,17 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createLine } from '../../dev/sampleCards/documentData';
-import { deceasedIdCard, principalIdCard } from '../../dev/sampleCards/sampleCards';
-import { receiptLines, rotateLines } from '../../test/support/scanner/recognitionErrors';
+import { createIdCardLines } from '../../dev/sampleCards/idCardLines';
+import {
+  deceasedCardData,
+  deceasedIdCard,
+  principalIdCard,
+} from '../../dev/sampleCards/sampleCards';
+import {
+  createColumn,
+  receiptLines,
+  rotateLines,
+} from '../../test/support/scanner/recognitionErrors';
 import {
   healthCardLines,
   licenceLines,
@@ -28,6 +37,14 @@ describe('parseIdDocument with bad input', () => {
     ['no text', []],
     ['a blurred photo', [createLine('~ ii, Wm', 80, 200), createLine('CARTA', 300, 120)]],
     ['a receipt with a tax code', receiptLines],
+    [
+      'a municipal bill',
+      createColumn(['COMUNE DI TRIESTE', 'SCADENZA 16/06/2027', 'BLLRSO31C54G778E']),
+    ],
+    [
+      'a registry certificate',
+      createColumn(['Cognome BELLINI', 'nata il 14/03/1931', 'atto n. 12', 'Stato civile VEDOVA']),
+    ],
   ])('reads nothing from %s', (_description, lines) => {
     expect(parseLines({ frontLines: lines })).toEqual({ type: null, fields: {} });
   });
@@ -66,6 +83,16 @@ describe('parseIdDocument with bad input', () => {
         ({ confidence }) => confidence,
       );
       expect(Math.max(...confidences)).toBeLessThan(REVIEW_THRESHOLD);
+    });
+
+    it('tells namesakes apart by their birth dates alone', () => {
+      const namesakeCard = createIdCardLines({
+        ...deceasedCardData,
+        birthDate: '1988-11-02',
+        documentNumber: '',
+      });
+      const values = parseValues({ ...deceasedIdCard, frontLines: namesakeCard.frontLines });
+      expect(values.taxCode).toBeUndefined();
     });
   });
 

@@ -1,54 +1,60 @@
-import { compact, intersection } from 'es-toolkit/array';
+import { compact, intersection, zip } from 'es-toolkit/array';
 import { encodeFirstName, encodeLastName } from '@/shared/rules/taxCode';
 import { listBirthDateReadings } from './fields/resolveBirthDate';
 import { listMrzNames } from './mrz/mrzNames';
 import type { Side } from './readSide';
+import { splitShortDate } from './text/printedDates';
 
-type Comparison = 'equal' | 'different' | 'unknown';
+/** What the sources of one side give for each identifier, in a fixed order. */
+type Identifiers = (string | number)[][];
 
 /** Names are compared by their three tax-code letters, which every source can give. */
-function listIdentifiers(
-  side: Side,
-): Record<'lastName' | 'firstName' | 'birthDate' | 'number', string[]> {
-  const { printed, mrz } = side;
+function listNameCodes({ printed, mrz, taxCode }: Side): Identifiers {
   const names = [printed, ...listMrzNames(mrz?.nameText ?? '')];
-  const taxCode = side.taxCode?.decoded ? side.taxCode.value : '';
-  return {
-    lastName: compact([
+  const code = taxCode?.decoded ? taxCode.value : '';
+  return [
+    compact([
       ...names.map(({ lastName }) => lastName && encodeLastName(lastName)),
-      taxCode.slice(0, 3),
+      code.slice(0, 3),
     ]),
-    firstName: compact([
+    compact([
       ...names.map(({ firstName }) => firstName && encodeFirstName(firstName)),
-      taxCode.slice(3, 6),
+      code.slice(3, 6),
     ]),
-    birthDate: compact(listBirthDateReadings([side]).map(({ value }) => value)),
-    number: compact([printed.documentNumber, mrz?.documentNumber.value]),
-  };
+  ];
 }
 
-function compareValues(values: string[], otherValues: string[]): Comparison {
-  if (values.length === 0 || otherValues.length === 0) return 'unknown';
-  return intersection(values, otherValues).length > 0 ? 'equal' : 'different';
+function listDateAndNumber(side: Side): Identifiers {
+  const dates = compact(listBirthDateReadings([side]).map(({ value }) => value)).map(
+    splitShortDate,
+  );
+  return [
+    dates.map(({ twoDigitYear }) => twoDigitYear),
+    dates.map(({ month }) => month),
+    dates.map(({ day }) => day),
+    compact([side.printed.documentNumber, side.mrz?.documentNumber.value]),
+  ];
 }
 
-/**
- * One difference is a recognition error, and two are another person. The exception is both names
- * while the rest agrees, because one blurred MRZ row garbles them together.
- */
+/** Returns null when no identifier is known on both sides. */
+function countDifferences(identifiers: Identifiers, otherIdentifiers: Identifiers): number | null {
+  const knownPairs = zip(identifiers, otherIdentifiers).filter((pair) =>
+    pair.every((values) => values.length > 0),
+  );
+  if (knownPairs.length === 0) return null;
+  return knownPairs.filter((pair) => intersection(...pair).length === 0).length;
+}
+
+/** One difference is a recognition error, and two are another person. */
 export function areDifferentPeople(side: Side, otherSide: Side): boolean {
-  const first = listIdentifiers(side);
-  const second = listIdentifiers(otherSide);
-  const names = [
-    compareValues(first.lastName, second.lastName),
-    compareValues(first.firstName, second.firstName),
-  ];
-  const codes = [
-    compareValues(first.birthDate, second.birthDate),
-    compareValues(first.number, second.number),
-  ];
-  const differenceCount = [...names, ...codes].filter((result) => result === 'different').length;
-  return differenceCount >= 2 && (codes.includes('different') || !codes.includes('equal'));
+  const codeDifferenceCount = countDifferences(
+    listDateAndNumber(side),
+    listDateAndNumber(otherSide),
+  );
+  // Names do not outweigh an equal date or number: one blurred MRZ row corrupts both at once.
+  if (codeDifferenceCount === 0) return false;
+  const nameDifferenceCount = countDifferences(listNameCodes(side), listNameCodes(otherSide));
+  return (codeDifferenceCount ?? 0) + (nameDifferenceCount ?? 0) >= 2;
 }
 
 export function isSameSide(side: Side, otherSide: Side): boolean {

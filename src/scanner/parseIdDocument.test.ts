@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { createLine, type DocumentData } from '../../dev/sampleCards/documentData';
 import { createIdCardLines } from '../../dev/sampleCards/idCardLines';
+import { createLicenceLines } from '../../dev/sampleCards/licenceLines';
 import { createMrzLines, encodePassportMrz } from '../../dev/sampleCards/mrzLines';
 import { createPassportLines } from '../../dev/sampleCards/passportLines';
 import { deceasedCardData, deceasedIdCard } from '../../dev/sampleCards/sampleCards';
 import { replaceTexts } from '../../test/support/scanner/recognitionErrors';
 import {
   ambiguousCenturyLines,
+  licenceData,
   parseLines,
   parseValues,
   passportData,
@@ -123,6 +125,12 @@ describe('confidence', () => {
     });
   });
 
+  it('does not take the start of a longer name for a provincial capital', () => {
+    expect(parsePassport({ birthPlace: 'MASSA', birthProvince: '' }).birthPlace?.confidence).toBe(
+      unverified,
+    );
+  });
+
   it('checks an issuer against the town of residence', () => {
     const card = createIdCardLines({
       ...deceasedCardData,
@@ -134,12 +142,15 @@ describe('confidence', () => {
 });
 
 describe('names', () => {
-  it.each(["D'ANGELO", "FO'", 'DE LUCA-NERI'])('confirms %s with its punctuation', (lastName) => {
-    expect(parsePassport({ lastName }).lastName).toEqual({
-      value: lastName,
-      confidence: confirmed,
-    });
-  });
+  it.each(["D'ANGELO", "FO'", 'DE LUCA-NERI', 'DELLA VALLE', "DELL'ACQUA"])(
+    'confirms %s with its punctuation',
+    (lastName) => {
+      expect(parsePassport({ lastName }).lastName).toEqual({
+        value: lastName,
+        confidence: confirmed,
+      });
+    },
+  );
 
   it('accepts a filler for an apostrophe', () => {
     const lines = createPassportLines({ ...passportData, lastName: 'D ANGELO' }).frontLines;
@@ -157,6 +168,32 @@ describe('names', () => {
       });
     },
   );
+
+  it.each(['DANGELO', 'DISANTO', 'DALLOGLIO', 'CANTU'])(
+    'leaves %s unverified, as it may have lost a mark',
+    (lastName) => {
+      expect(parsePassport({ lastName }).lastName?.confidence).toBe(unverified);
+    },
+  );
+
+  it('does not confirm a misread MRZ name with the text of another field', () => {
+    const lines = createPassportLines({ ...passportData, lastName: 'POLAK' }).frontLines.map(
+      (line) => ({ ...line, text: line.text.replace('POLAK<', 'POLA<<') }),
+    );
+    expect(parseLines({ frontLines: lines }).fields.lastName).toEqual({
+      value: 'POLAK',
+      confidence: disputed,
+    });
+  });
+
+  it('leaves given names that fill the MRZ unverified', () => {
+    const card = createIdCardLines({
+      ...deceasedCardData,
+      firstName: 'ROSA MARIA ANTONIETTA',
+      taxCode: '',
+    });
+    expect(parseLines(card).fields.firstName?.confidence).toBe(unverified);
+  });
 
   it('joins given names that were recognised apart', () => {
     expect(
@@ -176,6 +213,11 @@ describe('tax code', () => {
     },
   );
 
+  it.each([')', '3'])('reads the check character J recognised as %s', (character) => {
+    const fields = parseMisreadCard({}, { BLLRSO31C54G778E: `BLLRSO31C54G702${character}` });
+    expect(fields.taxCode?.value).toBe('BLLRSO31C54G702J');
+  });
+
   it('disputes a code that fails its check character', () => {
     expect(parseMisreadCard({}, { BLLRSO31C54G778E: 'BLLRSO31C54G773E' }).taxCode?.confidence).toBe(
       disputed,
@@ -189,6 +231,25 @@ describe('birth century', () => {
       value: '1925-03-14',
       confidence: confirmed,
     });
+  });
+
+  it('takes a printed year for an infant', () => {
+    const fields = parsePassport({ birthDate: '2023-03-14' });
+    expect(fields.birthDate).toEqual({ value: '2023-03-14', confidence: confirmed });
+  });
+
+  it('disputes a printed year that gives an age above 120', () => {
+    const fields = parsePassport({ birthDate: '1903-03-14' });
+    expect(fields.birthDate).toEqual({ value: '1903-03-14', confidence: disputed });
+  });
+
+  it('does not take an expiry on the hundredth birthday for the birth', () => {
+    const licence = createLicenceLines({
+      ...licenceData,
+      birthDate: '1925-03-14',
+      expiryDate: '2025-03-14',
+    });
+    expect(parseValues(licence).birthDate).toBe('1925-03-14');
   });
 
   it('offers both centuries without one', () => {

@@ -9,23 +9,7 @@ import { resolveNames } from './fields/resolveNames';
 import { resolvePlace } from './fields/resolvePlace';
 import { findValidTaxCode, resolveTaxCode } from './fields/resolveTaxCode';
 import { readSide, type Side } from './readSide';
-import type { ScanInput, ScannedDocument, ScannedFields } from './scannedDocument';
-
-function resolvePersonalFields(sides: Side[], currentDate: string): ScannedFields {
-  const names = resolveNames(sides);
-  return {
-    ...names,
-    sex: resolveReadings([
-      { value: findValidTaxCode(sides)?.decoded?.sex, isChecked: true },
-      ...sides.flatMap(({ mrz }) => mrz?.sex ?? []),
-      ...sides.map(({ printed }) => ({ value: printed.sex })),
-    ]),
-    birthDate: resolveBirthDate(sides, currentDate),
-    birthPlace: resolvePlace(sides, 'birthPlace'),
-    taxCode: resolveTaxCode(sides, names),
-    address: resolveReadings(sides.map(({ printed }) => ({ value: printed.address }))),
-  };
-}
+import type { ScanInput, ScannedDocument } from './scannedDocument';
 
 function combineSides(sides: Side[], currentDate: string): ScannedDocument {
   const types = sides.flatMap((side) => side.type ?? []);
@@ -34,9 +18,20 @@ function combineSides(sides: Side[], currentDate: string): ScannedDocument {
 
   // A side of the holder's other document adds personal details only.
   const documentSides = sides.filter((side) => (side.type ?? type) === type);
+  const documentFields = resolveDocumentFields(documentSides, currentDate);
+  const names = resolveNames(sides);
   const fields = {
-    ...resolvePersonalFields(sides, currentDate),
-    ...resolveDocumentFields(documentSides, currentDate),
+    ...names,
+    sex: resolveReadings([
+      { value: findValidTaxCode(sides)?.decoded?.sex, isChecked: true },
+      ...sides.flatMap(({ mrz }) => mrz?.sex ?? []),
+      ...sides.map(({ printed }) => ({ value: printed.sex })),
+    ]),
+    birthDate: resolveBirthDate(sides, { type, fields: documentFields }, currentDate),
+    birthPlace: resolvePlace(sides, 'birthPlace'),
+    taxCode: resolveTaxCode(sides, names),
+    address: resolveReadings(sides.map(({ printed }) => ({ value: printed.address }))),
+    ...documentFields,
   };
   return { type, fields: pickBy(fields, (field) => field !== undefined) };
 }

@@ -65,8 +65,9 @@ export function readSide(recognizedLines: RecognizedLine[], currentDate: string)
   const lines = prepareLines(recognizedLines);
   const printedLines = lines.filter(({ text }) => !isMrzRow(text));
   const texts = printedLines.map(({ text }) => text);
-  const layout = detectLayout(texts);
   const mrz = readMrz(listRows(lines));
+  // Blur makes a passport's small labels illegible long before its values.
+  const layout = detectLayout(texts) ?? (mrz?.type === 'passport' ? passport : undefined);
   return {
     type: mrz?.type ?? layout?.type,
     layout,

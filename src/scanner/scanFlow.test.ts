@@ -1,8 +1,16 @@
 import { describe, expect, it } from 'vitest';
 import type { RecognizedLine } from '@/device/textRecognizer';
-import { createLine } from '../../dev/sampleCards/documentData';
-import { deceasedIdCard, principalIdCard } from '../../dev/sampleCards/sampleCards';
-import { receiptLines, replaceTexts } from '../../test/support/scanner/recognitionErrors';
+import { createIdCardLines } from '../../dev/sampleCards/idCardLines';
+import {
+  deceasedCardData,
+  deceasedIdCard,
+  principalIdCard,
+} from '../../dev/sampleCards/sampleCards';
+import {
+  createColumn,
+  receiptLines,
+  replaceTexts,
+} from '../../test/support/scanner/recognitionErrors';
 import { licenceLines, passportLines, SCAN_DATE } from '../../test/support/scanner/scanFixtures';
 import { advanceScan, finishScan } from './scanFlow';
 
@@ -63,10 +71,19 @@ describe('the second photo', () => {
     });
   });
 
+  it('does not dispute a town abroad, where the tax code names the country', async () => {
+    const card = createIdCardLines({
+      ...deceasedCardData,
+      birthPlace: 'BUENOS AIRES',
+      taxCode: 'BLLRSO31C54Z600W',
+    });
+    expect(await scanSecondSide(card.backLines, card.frontLines)).toMatchObject({
+      fields: { birthPlace: { value: 'BUENOS AIRES', confidence: 0.7 } },
+    });
+  });
+
   it('can be the front of a foreign card whose labels are unknown', async () => {
-    const foreignLines = ['APELLIDOS', 'BELLINI', 'NOMBRE', 'ROSA'].map((text, index) =>
-      createLine(text, 400, 100 + index * 40),
-    );
+    const foreignLines = createColumn(['APELLIDOS', 'BELLINI', 'NOMBRE', 'ROSA']);
     expect(await scanSecondSide(foreignLines, backLines.slice(-3))).toMatchObject({
       fields: { lastName: { value: 'BELLINI', confidence: 0.99 } },
     });

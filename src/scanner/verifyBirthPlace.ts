@@ -1,4 +1,4 @@
-import { findBirthPlaceName } from '@/lib/birthPlaces';
+import { findBirthPlaceName, isCountryCode } from '@/lib/birthPlaces';
 import { decodeTaxCode } from '@/shared/rules/taxCode';
 import { foldText } from '@/shared/text/searchText';
 import { confidenceLevels, limitConfidence } from './confidence';
@@ -16,9 +16,13 @@ export async function verifyBirthPlace(
   const placeName = decoded && (await findBirthPlaceName(decoded.birthPlaceCode));
   if (!placeName || !fields.birthPlace) return fields;
 
-  const birthPlace =
-    foldText(placeName) === foldText(fields.birthPlace.value)
-      ? { value: placeName.toUpperCase(), confidence: confidenceLevels.confirmed }
-      : limitConfidence(fields.birthPlace, confidenceLevels.disputed);
-  return { ...fields, birthPlace };
+  if (foldText(placeName) === foldText(fields.birthPlace.value)) {
+    return {
+      ...fields,
+      birthPlace: { value: placeName.toUpperCase(), confidence: confidenceLevels.confirmed },
+    };
+  }
+  // For a birth abroad, the code names the country and the document can name the town.
+  if (isCountryCode(decoded.birthPlaceCode)) return fields;
+  return { ...fields, birthPlace: limitConfidence(fields.birthPlace, confidenceLevels.disputed) };
 }

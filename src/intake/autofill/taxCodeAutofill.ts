@@ -1,5 +1,5 @@
 import { pick, pickBy } from 'es-toolkit/object';
-import { findBirthPlaceName } from '@/lib/birthPlaces';
+import { findBirthPlaceName, isCountryCode } from '@/lib/birthPlaces';
 import type { FieldPath } from '@/shared/model/fields';
 import type { PersonRole } from '@/shared/model/serviceContent';
 import type { DraftFields } from '@/shared/model/serviceDraft';
@@ -31,7 +31,7 @@ export async function readTaxCodeDetails(
       (date) => person === 'deceased' || computeAge(date, currentDate) >= ADULT_AGE_YEARS,
     ),
     birthPlace: await findBirthPlaceName(decoded.birthPlaceCode),
-    isBornAbroad: decoded.birthPlaceCode.startsWith('Z'),
+    isBornAbroad: isCountryCode(decoded.birthPlaceCode),
   };
 }
 

@@ -1,9 +1,10 @@
+import { compact } from 'es-toolkit/array';
 import { listPlausibleBirthDates } from '@/shared/time/birthDates';
 import { computeAge } from '@/shared/time/calendarDate';
-import { confidenceLevels, type Reading, resolveReadings } from '../confidence';
+import { confidenceLevels, limitConfidence, type Reading, resolveReadings } from '../confidence';
 import type { Side } from '../readSide';
-import type { ScannedField } from '../scannedDocument';
-import { findDates, removeCentury } from '../text/printedDates';
+import type { ScannedDocument, ScannedField } from '../scannedDocument';
+import { removeCentury, splitShortDate } from '../text/printedDates';
 import { findValidTaxCode } from './resolveTaxCode';
 
 const MIN_DRIVER_AGE_YEARS = 14;
@@ -21,33 +22,44 @@ export function listBirthDateReadings(sides: Side[]): Reading[] {
   }));
 }
 
-/** Lists, oldest first, the dates that `shortDate` can stand for on this document. */
-function listPossibleDates(shortDate: string, sides: Side[], currentDate: string): string[] {
-  const dates = listPlausibleBirthDates(
-    {
-      twoDigitYear: Number(shortDate.slice(0, 2)),
-      month: Number(shortDate.slice(2, 4)),
-      day: Number(shortDate.slice(4)),
-    },
-    currentDate,
+/** Rules out a birth after the document's own dates, and a driver who is a child. */
+function canHoldDocument(
+  birthDate: string,
+  { type, fields }: ScannedDocument,
+  currentDate: string,
+): boolean {
+  const minAgeYears = type === 'licence' ? MIN_DRIVER_AGE_YEARS : 0;
+  return compact([fields.issueDate?.value, fields.expiryDate?.value, currentDate]).every(
+    (date) => birthDate < date && computeAge(birthDate, date) >= minAgeYears,
   );
-  const printedDates = findDates(sides.flatMap(({ texts }) => texts));
-  const printedDate = dates.find((date) => printedDates.includes(date));
-  if (printedDate) return [printedDate];
-
-  const licence = sides.find(({ type, printed }) => type === 'licence' && printed.birthDate);
-  if (!licence) return dates;
-  const issueDate = licence.printed.issueDate ?? currentDate;
-  return dates.filter((date) => computeAge(date, issueDate) >= MIN_DRIVER_AGE_YEARS);
 }
 
-export function resolveBirthDate(sides: Side[], currentDate: string): ScannedField | undefined {
+/** `document` holds the fields of `resolveDocumentFields`. */
+export function resolveBirthDate(
+  sides: Side[],
+  document: ScannedDocument,
+  currentDate: string,
+): ScannedField | undefined {
   const shortDate = resolveReadings(listBirthDateReadings(sides));
   if (!shortDate) return undefined;
+  const plausibleDates = listPlausibleBirthDates(splitShortDate(shortDate.value), currentDate);
 
-  const [value, alternativeValue] = listPossibleDates(shortDate.value, sides, currentDate);
+  // No other printed date tells the century: a card can expire on its holder's hundredth birthday.
+  const printedDate = sides
+    .map(({ printed }) => printed.birthDate ?? '')
+    .find((date) => date.includes('-') && removeCentury(date) === shortDate.value);
+  if (printedDate) {
+    const isPlausible = plausibleDates.includes(printedDate);
+    return {
+      value: printedDate,
+      confidence: isPlausible ? shortDate.confidence : confidenceLevels.disputed,
+    };
+  }
+
+  const [value, alternativeValue] = plausibleDates;
   if (!value) return undefined;
-  return alternativeValue
+  if (!alternativeValue) return { ...shortDate, value };
+  return canHoldDocument(alternativeValue, document, currentDate)
     ? { value, alternativeValue, confidence: confidenceLevels.disputed }
-    : { value, confidence: shortDate.confidence };
+    : limitConfidence({ ...shortDate, value }, confidenceLevels.unverified);
 }

@@ -1,14 +1,13 @@
 import { addCalendarDays, createCalendarDate } from '@/shared/time/calendarDate';
 import { type Reading, resolveReadings } from '../confidence';
-import { findValidNumber } from '../mrz/readMrz';
+import { findValidNumber, type Mrz } from '../mrz/readMrz';
 import type { Side } from '../readSide';
 import type { ScannedField, ScannedFields } from '../scannedDocument';
-import { findDates, removeCentury } from '../text/printedDates';
+import { findDates, removeCentury, splitShortDate } from '../text/printedDates';
 import { resolvePlace } from './resolvePlace';
 
 /** Machine-readable documents date from 1980, so a year from 80 on can be in either century. */
 const FIRST_AMBIGUOUS_YEAR = 80;
-const MAX_VALIDITY_YEARS = 60;
 const PASSPORT_VALIDITY_YEARS = 10;
 
 /** A foreign number has no known shape or position, so it is looked for in all of the print. */
@@ -19,8 +18,7 @@ function isPrinted(sides: Side[], documentNumber: string): boolean {
   return sides.some(({ texts }) => texts.some((text) => pattern.test(text)));
 }
 
-function resolveNumber(sides: Side[]): ScannedField | undefined {
-  const mrz = sides.find((side) => side.mrz)?.mrz;
+function resolveNumber(sides: Side[], mrz: Mrz | undefined): ScannedField | undefined {
   const printedNumber = sides.find(({ printed }) => printed.documentNumber)?.printed.documentNumber;
   const mrzNumber = mrz?.documentNumber.value;
   if (mrzNumber) {
@@ -37,26 +35,26 @@ function resolveNumber(sides: Side[]): ScannedField | undefined {
   return resolveReadings([{ value: printedNumber, isChecked }]);
 }
 
-function expandExpiryDate(shortDate: string, currentDate: string): Reading {
-  const twoDigitYear = Number(shortDate.slice(0, 2));
-  const isTooDistant = 2000 + twoDigitYear > Number(currentDate.slice(0, 4)) + MAX_VALIDITY_YEARS;
-  const year = (isTooDistant ? 1900 : 2000) + twoDigitYear;
+function readMrzExpiryDate({ type, expiryDate }: Mrz): Reading {
+  if (!expiryDate) return { value: undefined };
+  const { twoDigitYear, month, day } = splitShortDate(expiryDate);
+  const isCenturyKnown = twoDigitYear < FIRST_AMBIGUOUS_YEAR;
+  // An old person's card can be valid for life. A passport cannot.
+  const century = isCenturyKnown || type !== 'passport' ? 2000 : 1900;
   return {
-    value:
-      createCalendarDate(year, Number(shortDate.slice(2, 4)), Number(shortDate.slice(4))) ??
-      undefined,
-    isChecked: twoDigitYear < FIRST_AMBIGUOUS_YEAR,
+    value: createCalendarDate(century + twoDigitYear, month, day) ?? undefined,
+    isChecked: isCenturyKnown,
   };
 }
 
-function resolveExpiryDate(sides: Side[], currentDate: string): ScannedField | undefined {
-  const shortDate = sides.find(({ mrz }) => mrz)?.mrz?.expiryDate;
+function resolveExpiryDate(sides: Side[], mrz: Mrz | undefined): ScannedField | undefined {
   return resolveReadings([
     ...sides.map(({ printed, texts }) => ({
       value:
-        printed.expiryDate ?? findDates(texts).find((date) => removeCentury(date) === shortDate),
+        printed.expiryDate ??
+        findDates(texts).find((date) => removeCentury(date) === mrz?.expiryDate),
     })),
-    ...(shortDate ? [expandExpiryDate(shortDate, currentDate)] : []),
+    ...(mrz ? [readMrzExpiryDate(mrz)] : []),
   ]);
 }
 
@@ -84,9 +82,10 @@ function resolveIssueDate(
 }
 
 export function resolveDocumentFields(sides: Side[], currentDate: string): ScannedFields {
-  const expiryDate = resolveExpiryDate(sides, currentDate);
+  const mrz = sides.find((side) => side.mrz)?.mrz;
+  const expiryDate = resolveExpiryDate(sides, mrz);
   return {
-    documentNumber: resolveNumber(sides),
+    documentNumber: resolveNumber(sides, mrz),
     issuer: resolvePlace(sides, 'issuer'),
     issueDate: resolveIssueDate(sides, expiryDate?.value, currentDate),
     expiryDate,

@@ -9,9 +9,14 @@ import { parseName } from '../text/printedNames';
 import { findValidTaxCode, matchesTaxCode } from './resolveTaxCode';
 
 const NAME_FIELDS = ['lastName', 'firstName'] as const;
-/** Common names that have probably lost an accent or an apostrophe. */
-const MISSING_MARK_PATTERN =
-  /\b(?:NICC?OLO|GIOSUE|MOSE|NOE|JOSE|RENE|ANDRE|D[AE]LL[AEIOU]\w+|D(?:AGOSTINO|ALESS\w+|AMATO|AMBROSIO|AMICO|AMORE|ANDREA|ANGELO|ANNA|ONOFRIO|URSO))\b(?!')/;
+/** The shortest MRZ name field. A name that fills it may be truncated. */
+const MRZ_NAME_LENGTH = 30;
+/** Names that may have lost an apostrophe, such as DANGELO, and common ones that end in an accent. */
+const LOST_MARK_PATTERNS = {
+  lastName:
+    /\bD(?![AE]LL[AEO]?\b|EGLI\b)[AEIOU]\w{2}|\b(?:CAL[IO]|CANTU|LAGANA|MACRI|PATANE|PATERNO|SPANO|VADALA|VIGANO|ZAPPALA)\b(?!')/,
+  firstName: /\b(?:NICC?OLO|GIOSUE|MOSE|NOE|JOSE|RENE|ANDRE)\b(?!')/,
+};
 
 /** Finds the name anywhere in the print, so that it needs no label and keeps its accents. */
 function findPrintedSpelling(
@@ -40,24 +45,27 @@ function chooseMrzName(sides: Side[]): FullName | undefined {
 }
 
 function resolveName(sides: Side[], field: keyof FullName, mrzName = ''): ScannedField | undefined {
-  const printed = resolveReadings(sides.map((side) => ({ value: side.printed[field] })));
-  if (mrzName === '') return printed;
+  const labelled = resolveReadings(sides.map(({ printed }) => ({ value: printed[field] })));
+  if (mrzName === '') return labelled;
 
   const spelling = findPrintedSpelling(sides, field, mrzName);
-  if (spelling) return { value: spelling, confidence: confidenceLevels.confirmed };
-  if (!printed) return { value: mrzName, confidence: confidenceLevels.unverified };
+  const printedName = labelled?.value ?? spelling;
+  if (!printedName) return { value: mrzName, confidence: confidenceLevels.unverified };
+  if (printedName === spelling) return { value: spelling, confidence: confidenceLevels.confirmed };
 
   const taxCode = findValidTaxCode(sides)?.value;
-  const value = [printed.value, mrzName].find((name) => matchesTaxCode(taxCode, field, name));
-  return { value: value ?? printed.value, confidence: confidenceLevels.disputed };
+  const value = [printedName, spelling ?? mrzName].find((name) =>
+    matchesTaxCode(taxCode, field, name),
+  );
+  return { value: value ?? printedName, confidence: confidenceLevels.disputed };
 }
 
 /** Returns the highest confidence that `name` can have, whichever sources agree on it. */
 function getMaxConfidence(sides: Side[], field: keyof FullName, name: string): number {
   const taxCode = findValidTaxCode(sides)?.value;
   if (taxCode && !matchesTaxCode(taxCode, field, name)) return confidenceLevels.disputed;
-  // Only the print has accents, so nothing verifies one or shows that one is lost.
-  const isUnverifiable = deburr(name) !== name || MISSING_MARK_PATTERN.test(name);
+  // Only the print has accents and apostrophes, so no other source verifies one or shows its loss.
+  const isUnverifiable = deburr(name) !== name || LOST_MARK_PATTERNS[field].test(name);
   return isUnverifiable ? confidenceLevels.unverified : confidenceLevels.confirmed;
 }
 
@@ -67,5 +75,11 @@ export function resolveNames(sides: Side[]): ScannedFields {
     const name = resolveName(sides, field, mrzName?.[field]);
     return name && limitConfidence(name, getMaxConfidence(sides, field, name.value));
   });
-  return { lastName, firstName };
+  const isMrzFull =
+    mrzName && `${mrzName.lastName}<<${mrzName.firstName}<`.length >= MRZ_NAME_LENGTH;
+  return {
+    lastName,
+    firstName:
+      firstName && isMrzFull ? limitConfidence(firstName, confidenceLevels.unverified) : firstName,
+  };
 }

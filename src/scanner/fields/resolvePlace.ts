@@ -3,6 +3,11 @@ import type { Side } from '../readSide';
 import type { ScannedField } from '../scannedDocument';
 import { PROVINCIAL_CAPITALS } from './provincialCapitals';
 
+/** The province after the name shows that it is whole: MASSA can be what remains of MASSA LUBRENSE. */
+function isProvincialCapital(place: string, texts: string[]): boolean {
+  return PROVINCIAL_CAPITALS.has(place) && texts.some((text) => text.includes(`${place} (`));
+}
+
 /** A misread place neither spells a provincial capital nor recurs in another field. */
 export function resolvePlace(
   sides: Side[],
@@ -14,10 +19,10 @@ export function resolvePlace(
     printed.address?.split(', ').at(-1),
   ]);
   return resolveReadings(
-    sides.map(({ printed: { [field]: value = '' } }) => ({
+    sides.map(({ printed: { [field]: value = '' }, texts }) => ({
       value,
       isChecked:
-        PROVINCIAL_CAPITALS.has(value) || places.filter((place) => place === value).length > 1,
+        isProvincialCapital(value, texts) || places.filter((place) => place === value).length > 1,
     })),
   );
 }

@@ -25,6 +25,7 @@ function joinLines(lines: RecognizedLine[], maxGapInHeights: number): Recognized
         (next.frame.left - candidate.frame.right) / Math.min(getHeight(candidate), getHeight(next));
       return (
         isSameRow(candidate, next) &&
+        next.frame.left > candidate.frame.left &&
         gapInHeights > -MAX_OVERLAP_IN_HEIGHTS &&
         gapInHeights < maxGapInHeights
       );

@@ -7,7 +7,8 @@ import type { Layout, PrintedFields } from './layout';
 const NUMBER_SHAPE = 'AA9999999A';
 /** A duplicate from the central office: `U1`, seven letters or digits, and a letter. */
 const DUPLICATE_NUMBER_SHAPE = 'A9*******A';
-const HEADING_PATTERN = /PATENTE|DI GUIDA|REPUBBLICA|ITALIANA/i;
+/** A numbered row is not a heading: DI GUIDA is also a surname. */
+const HEADING_PATTERN = /^(?![12]\.).*(?:PATENTE|DI GUIDA|REPUBBLICA|ITALIANA)/i;
 /** A field's number, which can be read as any character. */
 const LABEL_PATTERN = /^(?:.{0,3}?[.,:_]|\d|[ILl] ) ?/;
 const ISSUER_PATTERN = /\b(M[I1l]T|MC(?:TC)?) ?-? ?(UC[O0]|[A-Z]{2})\b/;

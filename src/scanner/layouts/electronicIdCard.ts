@@ -8,10 +8,10 @@ import { assignDatesByOrder, type Layout } from './layout';
 const labels = {
   issuer: /COMUNEDI|MUNICIPAL/,
   lastName: /COGNOME|SURNAME/,
-  firstName: /^NOME.?NA|OME.?NAME$|^N[OA]ME$/,
+  firstName: /^NOME(?:.?NA|.*NAME$)|OME.?NAME$|^N[OA]ME$/,
   birth: /LUOGOEDATA|PLACEANDDATE/,
   sex: /^SESSO|^SEX(?:HEIGHT|$)/,
-  issueDate: /EMISSIONE|ISSUING$/,
+  issueDate: /EMISSION|ISSUING$/,
   expiryDate: /SCADENZA|EXPIRY/,
   address: /INDIRIZZO|RESIDENZA.?RESID/,
 };

@@ -12,12 +12,13 @@ function readBirthDate(lines: RecognizedLine[]): string | undefined {
   return dates.length === 2 ? dates[0] : parseDate(findTextBeside(lines, /^Data di nascita/i));
 }
 
+/** Bolzano's cards add a German label after a slash. One edition has the sex after the name. */
 export const healthCardFront: Layout = {
   type: 'health_card',
   keywords: [/TESSERASANITARIA/, /REPUBBLICAITALIANA/, /DEISERVIZI/, /^PROVINCIA(?!DI)/],
   readFields: (lines) => ({
-    lastName: parseName(findTextBeside(lines, /^Cognome/i)),
-    firstName: parseName(findTextBeside(lines, /^Nome\b/i)),
+    lastName: parseName(findTextBeside(lines, /^Cognome(?: ?\/ ?\w+)?/i)),
+    firstName: parseName(findTextBeside(lines, /^Nome\b(?: ?\/ ?\w+)?/i)?.replace(/ Sesso.*/, '')),
     sex: parseSex(findTextBeside(lines, /^.*Sesso/i)),
     birthDate: readBirthDate(lines),
     birthPlace:

@@ -68,6 +68,17 @@ describe('electronic identity card', () => {
     });
   });
 
+  it('reads a bilingual card', () => {
+    const bilingualLines = replaceTexts(frontLines, {
+      'NOME / NAME': 'NOME / IME / NAME',
+      TRIESTE: 'SGONICO/ZGONIK',
+    });
+    expect(parseValues({ frontLines: bilingualLines })).toMatchObject({
+      firstName: 'ROSA',
+      issuer: 'SGONICO',
+    });
+  });
+
   it("ignores the parents' names on the back", () => {
     const parentsLine = createLine('VIDALI ETTORE, ZORZI ANNA', 60, 80);
     expect(parseValues({ backLines: [...backLines, parentsLine] })).toMatchObject({
@@ -107,6 +118,11 @@ describe('passport', () => {
       expect(parseValues({ frontLines }).issueDate).toBe('2023-10-09');
     },
   );
+
+  it('reads the issue date when every label is illegible', () => {
+    const frontLines = passportLines.frontLines.filter(({ text }) => !/[a-z]/.test(text));
+    expect(parseValues({ frontLines }).issueDate).toBe('2023-10-09');
+  });
 
   it("reads a foreign passport's English labels", () => {
     const mrzRows = encodePassportMrz(
@@ -158,6 +174,11 @@ describe('driving licence', () => {
     expect(parseValues({ frontLines })).toEqual(expectedValues);
   });
 
+  it('does not take the surname DI GUIDA for the heading', () => {
+    const lines = createLicenceLines({ ...licenceData, lastName: 'DI GUIDA' });
+    expect(parseValues(lines).lastName).toBe('DI GUIDA');
+  });
+
   it("reads a duplicate's number", () => {
     const lines = createLicenceLines({ ...licenceData, documentNumber: 'U1G47K209P' });
     expect(parseValues(lines).documentNumber).toBe('U1G47K209P');
@@ -180,6 +201,18 @@ describe('paper identity card', () => {
       issueDate: '2013-10-09',
       expiryDate: '2024-03-14',
     });
+  });
+
+  it('confirms a name with the front cover', () => {
+    expect(parseLines(paperIdCardLines).fields.lastName?.confidence).toBe(0.99);
+  });
+
+  it('does not take a line of the back cover for the municipality', () => {
+    const backLines = [
+      ...paperIdCardLines.backLines,
+      createLine('DIRITTI DI SEGRETERIA', 100, 325),
+    ];
+    expect(parseValues({ backLines }).issuer).toBe('TRIESTE');
   });
 
   it('reads a value that is recognised apart from its label', () => {
@@ -206,6 +239,14 @@ describe('health card', () => {
       sex: 'F',
       taxCode: 'BLLRSO31C54G778E',
     });
+  });
+
+  it.each([
+    ['a German label', { Nome: 'Nome/Vorname' }],
+    ['the sex on its line', { ROSA: 'ROSA Sesso F' }],
+  ])('reads a name with %s', (_description, replacements) => {
+    const frontLines = replaceTexts(healthCardLines.frontLines, replacements);
+    expect(parseValues({ frontLines }).firstName).toBe('ROSA');
   });
 
   it("adds its tax code to the same person's paper identity card", () => {

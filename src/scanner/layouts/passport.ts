@@ -1,6 +1,6 @@
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { listTextsBelow } from '../geometry/labels';
-import { findCodes, PASSPORT_NUMBER_SHAPE } from '../text/printedCodes';
+import { findPassportNumber } from '../text/printedCodes';
 import { parseDate } from '../text/printedDates';
 import { parseName, parsePlace, parseSex } from '../text/printedNames';
 import { assignDatesByOrder, type Layout, type PrintedFields } from './layout';
@@ -31,12 +31,7 @@ function readFields(lines: RecognizedLine[]): PrintedFields {
     birthPlace: parsePlace(
       listValues(labels.birthPlace)[0] ?? texts.find((text) => /\([A-Z]{2}\)$/.test(text)),
     ),
-    documentNumber: isItalian
-      ? findCodes(
-          texts.filter((text) => !parseDate(text)),
-          PASSPORT_NUMBER_SHAPE,
-        )[0]
-      : undefined,
+    documentNumber: isItalian ? findPassportNumber(texts) : undefined,
     issuer: parseName(issuerLines.join(' ')),
     birthDate: parseDate(listValues(labels.birthDate)[0]),
     issueDate: parseDate(listValues(labels.issueDate)[0]),

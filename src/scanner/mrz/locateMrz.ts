@@ -34,17 +34,23 @@ const MAX_THREE_ROW_SEX_INDEX = 10;
 /** One whole date and the sex: fillers can stand for an unknown birth date, or for no expiry. */
 const MIN_DATE_ROW_SCORE = 10;
 
-/** A row has no filler when it is full, or when every filler is misread as a letter. */
+/** A row can lack fillers: it is full, or they are lost or misread as letters. */
 export function isMrzRow(text: string): boolean {
-  if (/[<‹].*[<‹]|«/.test(text)) return true;
-  return /^[\w<]{26,}$/.test(text.replace(' ', '')) && /[\d<]|(\w)\1\1/.test(text);
+  const hasFillers = /[<‹].*[<‹]|«|^\w<\w{12}/.test(text);
+  const hasDatesAndSex = /\d{5} ?[MF] ?\d{5}/.test(text);
+  const isLongCode = /^[\w<]{26,}$/.test(text.replace(' ', '')) && /[\d<]|(\w)\1\1/.test(text);
+  return hasFillers || hasDatesAndSex || isLongCode;
 }
 
-/** A space can stand for a filler only between two letters. */
+/**
+ * `«` stands for two fillers, unless the row has another separator between its names. A space can
+ * stand for a filler only between two letters.
+ */
 function normalizeRow(text: string): string {
+  const hasNameSeparator = /[A-Z][<«]{2}[A-Z]{2}/.test(text);
   return text
     .toUpperCase()
-    .replaceAll('«', '<<')
+    .replaceAll('«', hasNameSeparator ? '<' : '<<')
     .replaceAll('‹', '<')
     .replace(/^[^\w<]+|(?<![A-Z]) | (?![A-Z])/g, '');
 }
@@ -92,6 +98,20 @@ function splitFirstRow(
   return { issuingState: getState(stateIndex), remainder: text.slice(stateIndex + STATE_LENGTH) };
 }
 
+/** A zone with no other text around it is not straightened, so its rows can come in reverse. */
+function getAdjacentRows(
+  rows: string[],
+  dateRowIndex: number,
+  hasThreeRows: boolean,
+): [firstRow: string, lastRow: string] {
+  const rowAbove = rows[dateRowIndex - 1] ?? '';
+  const rowBelow = rows[dateRowIndex + 1] ?? '';
+  const isReversed = hasThreeRows
+    ? countDigits(rowBelow) > countDigits(rowAbove) + 2
+    : rowAbove === '' && /^[ACIP]/.test(rowBelow);
+  return isReversed ? [rowBelow, rowAbove] : [rowAbove, rowBelow];
+}
+
 /** Finds the zone among the rows of a side, whatever the length of its rows. */
 export function locateMrz(sideRows: string[]): MrzParts | undefined {
   const rows = sideRows
@@ -108,7 +128,7 @@ export function locateMrz(sideRows: string[]): MrzParts | undefined {
   const nationality = hasThreeRows
     ? afterExpiry.slice(0, STATE_LENGTH)
     : beforeBirth.slice(-STATE_LENGTH);
-  const firstRow = rows[rowIndex - 1] ?? '';
+  const [firstRow, lastRow] = getAdjacentRows(rows, rowIndex, hasThreeRows);
   const { issuingState, remainder } = splitFirstRow(firstRow, convertToLetters(nationality));
   return {
     documentCode: convertToLetters(firstRow.charAt(0)),
@@ -120,6 +140,6 @@ export function locateMrz(sideRows: string[]): MrzParts | undefined {
     birthText: convertToDigits(before.slice(-DATE_LENGTH)),
     expiryText: convertToDigits(after.slice(0, DATE_LENGTH)),
     sex,
-    nameText: hasThreeRows ? (rows[rowIndex + 1] ?? '') : remainder,
+    nameText: hasThreeRows ? lastRow : remainder,
   };
 }

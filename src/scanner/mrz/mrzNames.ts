@@ -8,21 +8,17 @@ export interface FullName {
 }
 
 /** The letters that recognition returns for the filler `<`. */
-const FILLER_LETTERS = 'KSCEQUX';
+const FILLER_LETTERS = 'KSCELQUX';
 const MIN_PADDING_FILLER_RATIO = 0.8;
-const TRAILING_FILLERS_PATTERN = new RegExp(`(?:<|[KCQ]{3}|E{3})[<${FILLER_LETTERS}]*$`);
+/** No name follows four fillers, or three and a single letter. */
+const PADDING_PATTERN = /<<<[A-Z]?</;
+const TRAILING_FILLERS_PATTERN = new RegExp(`(?:<|[KCQ]{3}|EEE|SSS|LLL)[<${FILLER_LETTERS}]*$`);
 /** What `<<` becomes with a filler misread, added or lost, likeliest first. `?` is a misread one. */
 const DAMAGED_SEPARATORS = ['<?', '<?<', '<??', '<?<?', '?<', '??', '?<?', '?<?<', '<'].map(
   (separator) => new RegExp(`(?=(${separator.replaceAll('?', '[KSCE]')}))`, 'g'),
 );
 /** ICAO lets a state write these letters with one character or with two. */
-const TRANSLITERATIONS: Record<string, string> = {
-  Ä: 'AE?',
-  Å: 'AA?',
-  Ö: 'OE?',
-  Ø: 'OE?',
-  Ü: 'UE?',
-};
+const TRANSLITERATIONS: Record<string, string> = { Ä: 'AE', Å: 'AA', Ö: 'OE', Ø: 'OE', Ü: 'UE' };
 
 function isPadding(text: string): boolean {
   const fillerCount = Array.from(text).filter((character) =>
@@ -41,7 +37,7 @@ function splitAtDamagedSeparators(text: string): FullName[] {
 }
 
 function listInterpretations(nameText: string): FullName[] {
-  const [beforePadding = ''] = nameText.split('<<<<');
+  const [beforePadding = ''] = nameText.split(PADDING_PATTERN);
   const [lastName = '', firstName = ''] = beforePadding.split(/<{2,}/);
   const names = [
     { lastName, firstName },
@@ -51,11 +47,10 @@ function listInterpretations(nameText: string): FullName[] {
   // A final `<E` is an initial in a clean row, and a misread filler in a row that has others.
   const isPaddingClean =
     !/[A-Z]/.test(nameText.slice(lastName.length + firstName.length + 2)) &&
-    !/([A-Z])\1\1/.test(nameText);
+    !/([A-Z])\1\1|<K+\b/.test(nameText);
   return names.flatMap((name) => {
     const trimmed = { ...name, firstName: name.firstName.replace(TRAILING_FILLERS_PATTERN, '') };
-    const withoutFinalK = { ...name, firstName: trimmed.firstName.replace(/K$/, '') };
-    return isPaddingClean ? [name, trimmed] : [trimmed, name, withoutFinalK];
+    return isPaddingClean ? [name, trimmed] : [trimmed, name];
   });
 }
 
@@ -79,12 +74,12 @@ export function listMrzNames(nameText: string): FullName[] {
 
 /** Returns whether `mrzName` is a way to write `printedName` without accents and punctuation. */
 export function isMrzSpelling(mrzName: string, printedName: string): boolean {
-  const characterPatterns = Array.from(printedName, (character) => {
-    if (character === "'") return ' ?';
-    return (
-      TRANSLITERATIONS[character] ??
-      deburr(character).toUpperCase().replace('-', ' ').replace('.', '')
-    );
-  });
-  return new RegExp(`^${characterPatterns.join('')}$`).test(mrzName);
+  const transliteratedName = Array.from(
+    printedName,
+    (letter) => TRANSLITERATIONS[letter] ?? letter,
+  ).join('');
+  return [printedName, transliteratedName]
+    .map((name) => deburr(name).toUpperCase())
+    .flatMap((name) => [name.replaceAll("'", ''), name])
+    .some((name) => replaceFillers(name.replace(/[' .-]+/g, '<')) === mrzName);
 }

@@ -32,9 +32,18 @@ describe('recognition errors in the MRZ', () => {
     'BELLINI<<ROSA<<<K<<<S<<<KK<<<<',
     'BELLINI<<ROSA<C<<C<K<<<eeee<<<',
     'BELLINI«ROSA««<<<<<<<<<<<<<',
+    'BELLINI<<ROSA<K<<<<<<<<<<<<<<<',
+    'BELLINI<<ROSASSSSSSSLLLLLLLLLL',
     'BELL1NI<<R0SAKKKKKKKKKKKKKKKKK',
   ])('reads the names in %s', (row) => {
     expect(parseRows(numberRow, dateRow, row)).toEqual(expectedValues);
+  });
+
+  it('reads « as one filler in a row that has a separator', () => {
+    expect(parseRows(numberRow, dateRow, 'DE«LUCA««ROSA«MARIA«««««««««««')).toMatchObject({
+      lastName: 'DE LUCA',
+      firstName: 'ROSA MARIA',
+    });
   });
 
   it('keeps a K that belongs to a name', () => {
@@ -70,8 +79,8 @@ describe('recognition errors in the MRZ', () => {
     expect(parseRows(numberRow.replace('AA', 'A.A'), dateRow, nameRow)).toEqual(expectedValues);
   });
 
-  it('reads rows that lost their fillers', () => {
-    const shortRows = [numberRow, dateRow, nameRow].map((row) => row.replace(/<{4,}/, '<<'));
+  it.each(['<<', ''])('reads rows whose padding shrank to %j', (padding) => {
+    const shortRows = [numberRow, dateRow, nameRow].map((row) => row.replace(/<{4,}/, padding));
     expect(parseRows(...shortRows)).toEqual(expectedValues);
   });
 
@@ -98,6 +107,19 @@ describe('recognition errors in the MRZ', () => {
 
   it('finds the issuing state after an added letter', () => {
     expect(parseRows(numberRow.replace('C<', 'C<K'), dateRow, nameRow)).toEqual(expectedValues);
+  });
+
+  it.each([
+    ['id_card', encodeCardMrz(cardData)],
+    ['passport', encodePassportMrz(cardData)],
+  ])('reads the rows of an upside-down %s', (type, rows) => {
+    expect(parseRows(...[...rows].reverse())).toEqual({ ...expectedValues, type });
+  });
+
+  it('reads rows that all have the same frame', () => {
+    const frame = { left: 0, top: 0, right: 1, bottom: 1 };
+    const backLines = [numberRow, dateRow, nameRow].map((text) => ({ text, frame }));
+    expect(parseValues({ backLines })).toEqual(expectedValues);
   });
 
   it('joins a row that was recognised in two pieces', () => {
@@ -168,6 +190,11 @@ describe('valid MRZs', () => {
 
   it.each(['<', 'X'])('reads the sex %s as X', (character) => {
     expect(parseRows(numberRow, dateRow.replace('F', character), nameRow).sex).toBe('X');
+  });
+
+  it("reads a card's expiry year 99 as 2099", () => {
+    const rows = encodeCardMrz({ ...cardData, expiryDate: '2099-12-31' });
+    expect(parseRows(...rows).expiryDate).toBe('2099-12-31');
   });
 
   it('reads a card with no expiry', () => {

@@ -1,9 +1,9 @@
 import { uniq } from 'es-toolkit/array';
 
 /** The characters that recognition confuses with each digit, from 0 to 9, likeliest first. */
-const LOOK_ALIKES = ['OQD', 'IL|', 'Z', '', 'A', 'S$', 'G', 'T/', 'B', ''];
-/** A text that needs more substitutions than this to fit a shape is some other text. */
-const MAX_SUBSTITUTION_COUNT = 4;
+const LOOK_ALIKES = ['OQD', 'IL|', 'Z', 'J', 'A', 'S$', 'G', 'T/', 'B', ''];
+/** A text that needs a larger share of its characters replaced to fit a shape is some other text. */
+const MAX_SUBSTITUTION_RATIO = 0.45;
 
 function findSimilarDigit(character: string): string | undefined {
   const digit = LOOK_ALIKES.findIndex((characters) => characters.includes(character));
@@ -37,7 +37,8 @@ function listOptions(character: string, slot: string): string[] {
 function substituteCharacters(text: string, shape: string): string[] {
   const options = Array.from(shape, (slot, index) => listOptions(text.charAt(index), slot));
   const substitutions = options.filter((list, index) => !list.includes(text.charAt(index)));
-  if (text.length !== shape.length || substitutions.length > MAX_SUBSTITUTION_COUNT) return [];
+  if (text.length !== shape.length || substitutions.length > MAX_SUBSTITUTION_RATIO * shape.length)
+    return [];
   return options.reduce(
     (prefixes, list) => prefixes.flatMap((prefix) => list.map((option) => prefix + option)),
     [''],

@@ -1,8 +1,9 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy, uniq } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { deburr } from 'es-toolkit/string';
 import { type DecodedTaxCode, decodeTaxCode } from '@/shared/rules/taxCode';
 import { countDigits, fitShape } from './lookAlikes';
+import { parseDate } from './printedDates';
 
 export const ID_CARD_NUMBER_SHAPE = 'AA99999AA';
 /** Paper identity cards share it. */
@@ -14,6 +15,8 @@ const MIN_DIGIT_COUNT = 3;
 const PROSE_OR_DATE_PATTERN = /[a-z]{3}|\/.*\//;
 /** A tax code is sometimes printed in four groups. */
 const MAX_WORD_COUNT = 4;
+/** Each candidate can have thousands of repairs, so this bounds the work on a page of codes. */
+const MAX_CANDIDATE_COUNT = 10;
 
 export interface PrintedTaxCode {
   value: string;
@@ -31,20 +34,31 @@ export function findCodes(texts: string[], shape: string): string[] {
       range(1, MAX_WORD_COUNT + 1).map((wordCount) => words.slice(index, index + wordCount)),
     ),
   );
-  return sortBy(phrases, [(words) => words.length])
-    .map((words) => words.join(''))
+  return uniq(sortBy(phrases, [(words) => words.length]).map((words) => words.join('')))
+    .filter(({ length }) => length === shape.length || length === shape.length + 1)
     .filter(
       (phrase) => countDigits(phrase) >= MIN_DIGIT_COUNT && !PROSE_OR_DATE_PATTERN.test(phrase),
     )
+    .slice(0, MAX_CANDIDATE_COUNT)
     .flatMap((phrase) => fitShape(phrase, shape));
+}
+
+/** A line with a date is left out, because look-alikes can make the date fit the shape. */
+export function findPassportNumber(texts: string[]): string | undefined {
+  const undatedTexts = texts.filter((text) => !parseDate(text));
+  return findCodes(undatedTexts, PASSPORT_NUMBER_SHAPE)[0];
 }
 
 export function findTaxCode(texts: string[], currentDate: string): PrintedTaxCode | undefined {
   const literalCodes = texts.flatMap((text) => text.match(/\b[A-Z\d]{16}\b/g) ?? []);
-  const candidates = [...literalCodes, ...findCodes(texts, TAX_CODE_SHAPE)].map((value) => ({
-    value,
-    decoded: decodeTaxCode(value, currentDate),
-  }));
+  // The check character J is often read as a closing bracket.
+  const repairedTexts = texts.map((text) => text.replace(/[)\]]$/, 'J'));
+  const candidates = [...literalCodes, ...findCodes(repairedTexts, TAX_CODE_SHAPE)].map(
+    (value) => ({
+      value,
+      decoded: decodeTaxCode(value, currentDate),
+    }),
+  );
   return (
     candidates.find(({ decoded }) => decoded) ??
     candidates.find(({ value }) => /^[A-Z]{6}\d\d[A-Z]\d\d[A-Z]\d{3}/.test(value))

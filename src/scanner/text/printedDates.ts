@@ -55,3 +55,14 @@ export function parseShortDate(text: string): string | undefined {
 export function removeCentury(date: string): string {
   return date.replaceAll('-', '').slice(-6);
 }
+
+/** `shortDate` is `YYMMDD`. */
+export function splitShortDate(
+  shortDate: string,
+): Record<'twoDigitYear' | 'month' | 'day', number> {
+  return {
+    twoDigitYear: Number(shortDate.slice(0, 2)),
+    month: Number(shortDate.slice(2, 4)),
+    day: Number(shortDate.slice(4)),
+  };
+}

@@ -15,7 +15,7 @@ export function parseName(text = ''): string | undefined {
     .replace(/^[^\p{L}\d]+|[^\p{L}\d']+$/gu, '')
     .replace(/^[\p{Ll}\d] | [\p{Ll}\d']$/gu, '')
     .replace(/,/g, '')
-    .replace(/[l|]/g, 'I');
+    .replace(/(?<![a-z])l(?![a-z])|\|/g, 'I');
   const lowerCaseCount = name.match(/\p{Ll}/gu)?.length ?? 0;
   if (lowerCaseCount + countDigits(name) > name.length / 2) return undefined;
 
@@ -23,9 +23,9 @@ export function parseName(text = ''): string | undefined {
   return NAME_PATTERN.test(repairedName) ? repairedName : undefined;
 }
 
-/** Returns a place without its province. */
+/** Returns a place without its province, and in its first language only: `BOLZANO/BOZEN (BZ)`. */
 export function parsePlace(text = ''): string | undefined {
-  return parseName(text.replace(PROVINCE_PATTERN, ''));
+  return parseName(text.replace(PROVINCE_PATTERN, '').split('/')[0]);
 }
 
 export function parseSex(text = ''): string | undefined {

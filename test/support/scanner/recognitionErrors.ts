@@ -1,8 +1,12 @@
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { createLine } from '../../../dev/sampleCards/documentData';
 
+export function createColumn(texts: string[]): RecognizedLine[] {
+  return texts.map((text, lineIndex) => createLine(text, 60, 60 + lineIndex * 50));
+}
+
 /** A pharmacy prints the customer's tax code on its receipt. */
-export const receiptLines = [
+export const receiptLines = createColumn([
   'FARMACIA AL CASTORO',
   'VIA DEI FABBRI 11 TRIESTE (TS)',
   'DOCUMENTO COMMERCIALE',
@@ -10,7 +14,7 @@ export const receiptLines = [
   'CODICE FISCALE FRRMRC62L02L424N',
   'TOTALE COMPLESSIVO 12,40',
   '07.01.2027 18:42 DOC. N. 0412-0087',
-].map((text, lineIndex) => createLine(text, 60, 60 + lineIndex * 50));
+]);
 
 /** Simulates misread lines. An empty replacement drops the line. */
 export function replaceTexts(lines: RecognizedLine[], replacements: Record<string, string>) {
