@@ -65,7 +65,7 @@ const en: MessageCatalog = {
 const it: MessageCatalog = {
   messages: {
     required: 'Obbligatorio',
-    invalid_tax_code: 'Deve avere 16 caratteri, lettere e cifre',
+    invalid_tax_code: 'Deve avere 16 caratteri tra lettere e cifre',
     invalid_phone: 'Inserisci un numero di telefono da 6 a 15 cifre',
     invalid_email: 'Inserisci un indirizzo email come nome@example.com, senza spazi né accenti',
     invalid_date: 'Inserisci giorno, mese e anno di quattro cifre, ad esempio 14/03/1931',
@@ -79,7 +79,7 @@ const it: MessageCatalog = {
     in_future: 'Non può essere nel futuro',
     expired: 'Il documento è scaduto',
     must_be_before: 'Deve precedere {otherField}',
-    must_be_after: 'Deve essere dopo {otherField}',
+    must_be_after: 'Deve seguire {otherField}',
     interval_too_short: 'Meno di {hours} ore dopo {otherField}',
     tax_code_check_failed: 'Il codice fiscale sembra contenere un errore di battitura',
     tax_code_name_mismatch: 'Non corrisponde a nome e cognome',

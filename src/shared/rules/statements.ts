@@ -13,8 +13,17 @@ const placeholderFacts = ['deceased', 'principal', 'relationship', 'disposition'
 /** Replaces the form's labels that do not read well inside a sentence. */
 const relationshipWords: Record<Language, Partial<Record<Relationship, string>>> = {
   en: {
-    nephew_or_niece: 'nephew or niece',
+    spouse: 'the spouse',
+    civil_partner: 'the civil partner',
+    cohabitant: 'the cohabitant',
+    child: 'a son or daughter',
+    parent: 'a parent',
+    sibling: 'a sibling',
+    grandchild: 'a grandchild',
+    nephew_or_niece: 'a nephew or niece',
+    in_law: 'an in-law',
     other_relative: 'a relative',
+    guardian: 'the guardian',
     other: 'an acquaintance',
   },
   it: {
