@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit/array';
 import { type SelectQueryBuilder, sql, type Updateable } from 'kysely';
 import { z } from 'zod';
 import { idSchema, textSchema } from '@/shared/model/primitives';
-import { roleSchema, type User } from '@/shared/model/user';
+import { type Role, roleSchema, type User } from '@/shared/model/user';
 import { sanitizeText } from '@/shared/text/sanitizeText';
 import type { Database } from '../db/database';
 import type { Tables } from '../db/tables';
@@ -80,6 +80,10 @@ export function disableUser(database: Database, userId: string): Promise<void> {
 
 export async function enableUser(database: Database, userId: string): Promise<void> {
   await database.updateTable('users').set({ isDisabled: false }).where('id', '=', userId).execute();
+}
+
+export async function setUserRole(database: Database, userId: string, role: Role): Promise<void> {
+  await database.updateTable('users').set({ role }).where('id', '=', userId).execute();
 }
 
 /** Ends every session of the user at once. */

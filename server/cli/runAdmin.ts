@@ -19,9 +19,7 @@ function createProgram({ env, stdin, stdout, stderr }: AdminProcess, clock: Cloc
     async function runAction(...commandArguments) {
       const database = createDatabase(loadDatabaseUrl(env));
       try {
-        await migrateDatabase(database).catch(({ message, code }: NodeJS.ErrnoException) => {
-          throw new Error(`Cannot use the database at DATABASE_URL: ${message || code}`);
-        });
+        await migrateDatabase(database);
         const context = { env, stdin, stdout, stderr, database, clock };
         writeLines(stdout, await handler(context, ...commandArguments));
       } finally {

@@ -2,6 +2,7 @@ import { describe, expect } from 'vitest';
 import type { SessionResponse } from '@/shared/contract/auth';
 import { findEnabledUser } from '../../server/auth/users';
 import { adminTest as test } from '../support/server/adminTest';
+import { createService } from '../support/server/serviceRequests';
 import { createTestDatabase } from '../support/server/testDatabase';
 import { TEST_PASSWORD } from '../support/server/testHome';
 import type { TestServer } from '../support/server/testServer';
@@ -108,6 +109,46 @@ describe('user', () => {
     const user = await findEnabledUser(server.database, home.operator.user.email);
 
     expect(new Set(user?.homeIds)).toEqual(new Set([home.id, otherHome.id]));
+  });
+
+  test('remove-home ends access to that home at once', async ({ home, otherHome, runCommand }) => {
+    await runCommand(['user', 'add-home', home.owner.user.email, otherHome.id]);
+
+    await runCommand(['user', 'remove-home', home.owner.user.email, home.id]);
+
+    expect((await home.owner.sendRequest({ url: '/services' })).statusCode).toBe(403);
+  });
+
+  test("remove-home refuses a user's only home", async ({ home, runCommand }) => {
+    const result = await runCommand(['user', 'remove-home', home.owner.user.email, home.id]);
+
+    expect(result).toMatchObject({ exitCode: 2, stderr: expect.stringContaining('only home') });
+  });
+
+  test('remove-home refuses a home that the user is not in', async ({
+    home,
+    otherHome,
+    runCommand,
+  }) => {
+    const { stderr } = await runCommand([
+      'user',
+      'remove-home',
+      home.owner.user.email,
+      otherHome.id,
+    ]);
+
+    expect(stderr).toContain('not in this home');
+  });
+
+  test("set-role ends a former owner's access to unassigned services", async ({
+    home,
+    runCommand,
+  }) => {
+    const { remoteId } = await createService(home.operator);
+
+    await runCommand(['user', 'set-role', home.owner.user.email, 'operator']);
+
+    expect((await home.owner.sendRequest({ url: `/services/${remoteId}` })).statusCode).toBe(404);
   });
 
   test('disable ends access at once', async ({ home, runCommand }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { describe, expect } from 'vitest';
+import { addUserToHome, removeUserFromHome } from '../../server/auth/memberships';
 import { createUnsignedContent, FIXTURE_NOW } from '../support/fixtures/serviceFixtures';
 import { serverTest as test } from '../support/server/serverTest';
 import {
@@ -76,6 +77,19 @@ describe('POST /access-log', () => {
 
     expect(response.json()).toEqual({ receivedIds: [entry.id] });
     expect(await listAuditEntries(server, otherHome.id)).toEqual([]);
+  });
+
+  test('stores an entry for a home that the user has since left', async ({
+    server,
+    home,
+    otherHome,
+  }) => {
+    await addUserToHome(server.database, home.operator.user.id, otherHome.id);
+    await removeUserFromHome(server.database, home.operator.user.id, home.id);
+
+    await postAccessLog(home.operator, [createAccessLogEntry(home.id)]);
+
+    expect(await listAuditEntries(server, home.id)).toHaveLength(1);
   });
 
   test('links no entry to a service outside its home', async ({ server, home, otherHome }) => {

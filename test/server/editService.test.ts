@@ -13,7 +13,13 @@ import {
   fixtureRuleSet,
 } from '../support/fixtures/serviceFixtures';
 import { serverTest } from '../support/server/serverTest';
-import { createService, postSubmission, prepareEdit } from '../support/server/serviceRequests';
+import {
+  addPhoto,
+  createService,
+  mediaBytes,
+  postSubmission,
+  prepareEdit,
+} from '../support/server/serviceRequests';
 import { listAuditEntries, listStoredVersions } from '../support/server/storedRows';
 import type { TestCaller } from '../support/server/testHome';
 import type { TestServer } from '../support/server/testServer';
@@ -54,6 +60,22 @@ describe('an edit from a device', () => {
       userId: home.owner.user.id,
       changedFields: ['death.doctor'],
     });
+  });
+
+  test("adds an image under its own localId, beside another user's", async ({ home, service }) => {
+    const edit = await prepareEdit(home.owner, service, addPhoto(service.content));
+    await postSubmission(home.owner, edit);
+
+    const responses = await Promise.all(
+      [edit.content.photo!, ...edit.content.signatures].map(({ id }) =>
+        home.operator.sendRequest({ url: `/services/${service.remoteId}/media/${id}` }),
+      ),
+    );
+
+    expect(responses.map(({ rawPayload }) => rawPayload)).toEqual([
+      mediaBytes.photo,
+      mediaBytes.signature,
+    ]);
   });
 
   test('returns 409 when baseVersion is stale', async ({ server, home, service }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { countBy, range, uniq } from 'es-toolkit';
 import { describe, expect } from 'vitest';
+import { addUserToHome, removeUserFromHome } from '../../server/auth/memberships';
 import { assignService } from '../../server/services/assignService';
 import { createSignedContent } from '../support/fixtures/serviceFixtures';
 import { serverTest } from '../support/server/serverTest';
@@ -72,6 +73,19 @@ describe('a retry after a lost response', () => {
     expect((await postSubmission(home.operator, edit)).json()).toEqual(receipt);
   });
 
+  test('gets its receipt after its author has left the home', async ({
+    server,
+    home,
+    otherHome,
+  }) => {
+    const submission = await prepareSubmission(home.operator);
+    const receipt = readSuccessBody(await postSubmission(home.operator, submission));
+    await addUserToHome(server.database, home.operator.user.id, otherHome.id);
+    await removeUserFromHome(server.database, home.operator.user.id, home.id);
+
+    expect((await postSubmission(home.operator, submission)).json()).toEqual(receipt);
+  });
+
   test('cannot change the accepted content', async ({ server, home }) => {
     const submission = await prepareSubmission(home.operator);
     await postSubmission(home.operator, submission);
@@ -126,13 +140,21 @@ describe('twenty concurrent posts across two instances', () => {
     expect(countStatusCodes(responses)).toEqual({ 200: 1, 409: COPY_COUNT - 1 });
   });
 
-  test('of one deceased create one service', async ({ home, postToBothInstances }) => {
-    const submissions = await prepareMany(() => prepareSubmission(home.operator));
+  test.for([
+    ['under two names', { 'deceased.firstName': 'Rosina' }],
+    ['with and without a tax code', { 'deceased.taxCode': '', 'deceased.hasNoTaxCode': true }],
+  ] as const)(
+    'of one deceased %s create one service',
+    async ([, fields], { home, postToBothInstances }) => {
+      const submissions = await prepareMany((index) =>
+        prepareSubmission(home.operator, { content: createSignedContent(index % 2 ? fields : {}) }),
+      );
 
-    const responses = await postToBothInstances(submissions);
+      const responses = await postToBothInstances(submissions);
 
-    expect(countStatusCodes(responses)).toEqual({ 200: 1, 422: COPY_COUNT - 1 });
-  });
+      expect(countStatusCodes(responses)).toEqual({ 200: 1, 422: COPY_COUNT - 1 });
+    },
+  );
 
   test('of edits to one version store one', async ({ home, postToBothInstances }) => {
     const service = await createService(home.operator);

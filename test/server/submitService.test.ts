@@ -93,6 +93,13 @@ describe('reference', () => {
     expect([second.reference, otherHomeFirst.reference]).toEqual(['2027-0002', '2027-0001']);
   });
 
+  test('gains a digit after 9999', async ({ server, home }) => {
+    const counter = { homeId: home.id, year: 2027, lastNumber: 9999 };
+    await server.database.insertInto('referenceCounters').values(counter).execute();
+
+    expect((await createService(home.operator)).reference).toBe('2027-10000');
+  });
+
   test("restarts at New Year in the home's time zone", async ({ home, clock }) => {
     const death = { 'death.dateTime': '2026-12-31T10:00:00.000Z' };
     clock.setTime('2026-12-31T22:59:00Z');
@@ -182,6 +189,26 @@ describe('a deceased who is already recorded', () => {
     expect((await postContent(home.operator, content)).json()).toMatchObject([
       { field: 'deceased.lastName', code: 'deceased_already_recorded' },
     ]);
+  });
+
+  test.for([
+    ['the first', {}, noTaxCode],
+    ['the second', noTaxCode, {}],
+  ] as const)(
+    'is recognised when only %s record has a tax code',
+    async ([, first, second], { home }) => {
+      await createService(home.operator, createSignedContent(first));
+
+      const response = await postContent(home.operator, createSignedContent(second));
+
+      expect(response.json()).toMatchObject([{ code: 'deceased_already_recorded' }]);
+    },
+  );
+
+  test('is not confused with a namesake who has another tax code', async ({ home }) => {
+    await createService(home.operator);
+
+    expect((await postContent(home.operator, createOtherPersonContent())).statusCode).toBe(200);
   });
 
   test('is not confused with a namesake born on another day', async ({ home }) => {

@@ -1,12 +1,14 @@
-import { type Command, Option } from 'commander';
+import { Argument, type Command, Option } from 'commander';
 import { sql } from 'kysely';
 import { type Role, roleSchema } from '@/shared/model/user';
-import { createUser, disableUser, enableUser, resetPassword } from '../../auth/users';
+import { addUserToHome, removeUserFromHome } from '../../auth/memberships';
+import { createUser, disableUser, enableUser, resetPassword, setUserRole } from '../../auth/users';
 import type { AdminContext, CreateAction } from '../adminContext';
 import { getHome, getUser, homeOption, type HomeOptions } from '../lookups';
 import { readPassword } from '../readPassword';
 import { formatTable } from '../terminalOutput';
 
+const ROLE_HELP = 'an owner sees every service of their homes';
 const PASSWORD_HELP = '\nThe password is asked for, or read from standard input.';
 
 async function runCreate(
@@ -32,12 +34,25 @@ async function runAddHome(
 ): Promise<string[]> {
   const user = await getUser(context, email);
   const home = await getHome(context, typedHome);
-  await context.database
-    .insertInto('memberships')
-    .values({ userId: user.id, homeId: home.id })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await addUserToHome(context.database, user.id, home.id);
   return [`${user.email} is now ${user.role} of ${home.name} too.`];
+}
+
+async function runRemoveHome(
+  context: AdminContext,
+  email: string,
+  typedHome: string,
+): Promise<string[]> {
+  const user = await getUser(context, email);
+  const home = await getHome(context, typedHome);
+  await removeUserFromHome(context.database, user.id, home.id);
+  return [`Removed ${user.email} from ${home.name}.`];
+}
+
+async function runSetRole(context: AdminContext, email: string, role: Role): Promise<string[]> {
+  const user = await getUser(context, email);
+  await setUserRole(context.database, user.id, role);
+  return [`${user.email} is now an ${role}.`];
 }
 
 async function runList({ database }: AdminContext): Promise<string[]> {
@@ -76,15 +91,13 @@ async function runResetPassword(context: AdminContext, email: string): Promise<s
 }
 
 export function addUserCommands(program: Command, createAction: CreateAction): void {
-  const user = program.command('user').description('create, list, disable and reset users');
+  const user = program.command('user').description('create, list, change, disable and reset users');
   user
     .command('create <email>')
     .description('create a user')
     .requiredOption('--name <name>', 'the full name, in quotes')
     .addOption(
-      new Option('--role <role>', 'an owner sees every service of their homes')
-        .choices(roleSchema.options)
-        .default('operator'),
+      new Option('--role <role>', ROLE_HELP).choices(roleSchema.options).default('operator'),
     )
     .addOption(homeOption)
     .option('--sso-only', 'set no password: the user has only single sign-on')
@@ -94,6 +107,15 @@ export function addUserCommands(program: Command, createAction: CreateAction): v
     .command('add-home <email> <home>')
     .description('add a user to another home')
     .action(createAction(runAddHome));
+  user
+    .command('remove-home <email> <home>')
+    .description("end a user's access to one of their homes")
+    .action(createAction(runRemoveHome));
+  user
+    .command('set-role <email>')
+    .addArgument(new Argument('<role>', ROLE_HELP).choices(roleSchema.options))
+    .description("change a user's role in all of their homes")
+    .action(createAction(runSetRole));
   user.command('list').description('list the users of every home').action(createAction(runList));
   user
     .command('disable <email>')
