@@ -1,11 +1,17 @@
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { type AddressInfo, createServer } from 'node:net';
-import { afterEach, expect, it, onTestFinished, vi } from 'vitest';
+import { addDays } from 'date-fns/addDays';
+import type { Client } from 'pg';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabase } from '../server/db/database';
-import { FIXTURE_NOW } from '../test/support/fixtures/serviceFixtures';
-import { createTestDatabase } from '../test/support/server/testDatabase';
-import { seedDatabase } from './backend/seedDatabase';
+import { createMigratedDatabase } from './createMigratedDatabase';
 import { connectToPostgres, getPostgresUrl } from './developmentPostgres';
+import {
+  getDevelopmentDatabaseUrl,
+  hasUpcomingFuneral,
+  prepareDevelopmentDatabase,
+} from './launcher/developmentDatabase';
 import { getAvailablePort } from './launcher/ports';
 import { createSampleServices } from './sampleData/sampleServices';
 
@@ -43,14 +49,50 @@ it('names a role that PostgreSQL refuses', async () => {
   );
 });
 
-it('seeds the sample services once', async () => {
-  const testDatabase = await createTestDatabase();
-  const database = createDatabase(testDatabase.url);
-  onTestFinished(() => database.destroy().then(testDatabase.drop));
+describe('the development database', () => {
+  const name = `cipresso_test_${randomBytes(8).toString('hex')}`;
+  let client: Client;
 
-  await seedDatabase(database, FIXTURE_NOW);
-  await seedDatabase(database, FIXTURE_NOW);
+  beforeEach(async () => {
+    vi.stubEnv('DEVELOPMENT_DATABASE', name);
+    client = await connectToPostgres();
+  });
 
-  const services = await database.selectFrom('services').select('id').execute();
-  expect(services).toHaveLength(createSampleServices(FIXTURE_NOW).length);
+  afterEach(async () => {
+    await client.query(`DROP DATABASE ${name}`);
+    await client.end();
+  });
+
+  function listServiceIds() {
+    const database = createDatabase(getDevelopmentDatabaseUrl());
+    const query = database.selectFrom('services').select('id').orderBy('id');
+    return query.execute().finally(() => database.destroy());
+  }
+
+  it('keeps its data on a second start', async () => {
+    await prepareDevelopmentDatabase({ reset: false });
+    const expectedIds = await listServiceIds();
+
+    await prepareDevelopmentDatabase({ reset: false });
+
+    expect(await listServiceIds()).toEqual(expectedIds);
+  });
+
+  it('is fully seeded after an interrupted first start', async () => {
+    const interruptedStart = createMigratedDatabase(client, name, () =>
+      Promise.reject(new Error('Interrupted')),
+    );
+    await expect(interruptedStart).rejects.toThrow('Interrupted');
+
+    await prepareDevelopmentDatabase({ reset: false });
+
+    expect(await listServiceIds()).toHaveLength(createSampleServices(new Date()).length);
+  });
+
+  it('has an upcoming funeral only until the sample week has passed', async () => {
+    await prepareDevelopmentDatabase({ reset: false });
+
+    expect(await hasUpcomingFuneral(addDays(new Date(), 3))).toBe(true);
+    expect(await hasUpcomingFuneral(addDays(new Date(), 7))).toBe(false);
+  });
 });

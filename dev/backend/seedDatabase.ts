@@ -1,23 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { listMediaReferences } from '@/shared/model/serviceContent';
-import type { User } from '@/shared/model/user';
-import { createUser } from '../../server/auth/users';
+import { addUserToHome } from '../../server/auth/memberships';
+import { hashPassword } from '../../server/auth/passwords';
 import type { Database } from '../../server/db/database';
-import { createHome } from '../../server/homes/homes';
-import { publishRuleSet } from '../../server/homes/ruleSets';
 import { submitService } from '../../server/intake/submitService';
 import { storeUpload } from '../../server/media/mediaStore';
 import { SAMPLE_PASSWORD, sampleHomes, sampleUsers } from '../sampleData/sampleAccounts';
 import { createSampleServices, type SampleService } from '../sampleData/sampleServices';
 
 /** Takes the path of a real submission, so the service is validated, versioned and audited. */
-async function submitSampleService(
-  database: Database,
-  service: SampleService,
-  user: User,
-  homeId: string,
-): Promise<void> {
-  const { id: localId, content, recordedAt } = service;
+async function submitSampleService(database: Database, service: SampleService): Promise<void> {
+  const { id: localId, content, recordedAt, assignee: user } = service;
+  const homeId = service.home.id;
   const receivedAt = new Date(recordedAt);
   const remoteKeys = new Map<string, string>();
   for (const { kind, bytes, reference } of service.images) {
@@ -42,31 +36,24 @@ async function submitSampleService(
     language: 'en',
     receivedAt,
   });
-  if (outcome.kind !== 'accepted')
+  if (outcome.kind !== 'accepted') {
     throw new Error(`Sample service was not accepted: outcome=${JSON.stringify(outcome)}`);
+  }
 }
 
-/** Stores the sample homes, users and week in a migrated database, unless it has a home already. */
+/**
+ * Stores the sample homes, users and week in an empty, migrated database. Homes and users have
+ * fixed ids, so that a device finds its drafts again after a reset.
+ */
 export async function seedDatabase(database: Database, now: Date): Promise<void> {
-  if (await database.selectFrom('homes').select('id').executeTakeFirst()) return;
-
-  const homes: { sampleId: string; id: string }[] = [];
-  for (const { id: sampleId, name, ruleSet } of sampleHomes) {
-    const { id } = await createHome(database, name);
-    await publishRuleSet(database, id, ruleSet);
-    homes.push({ sampleId, id });
+  await database.insertInto('homes').values(sampleHomes).execute();
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  for (const { homeIds, ...user } of Object.values(sampleUsers)) {
+    await database
+      .insertInto('users')
+      .values({ ...user, passwordHash })
+      .execute();
+    for (const homeId of homeIds) await addUserToHome(database, user.id, homeId);
   }
-  const users: User[] = [];
-  for (const user of Object.values(sampleUsers)) {
-    const homeIds = homes
-      .filter(({ sampleId }) => user.homeIds.includes(sampleId))
-      .map(({ id }) => id);
-    users.push(await createUser(database, { ...user, homeIds, password: SAMPLE_PASSWORD }));
-  }
-  for (const service of createSampleServices(now)) {
-    const user = users.find(({ email }) => email === service.assignee.email);
-    const home = homes.find(({ sampleId }) => sampleId === service.home.id);
-    if (!user || !home) throw new Error(`Unknown assignee or home: serviceId=${service.id}`);
-    await submitSampleService(database, service, user, home.id);
-  }
+  for (const service of createSampleServices(now)) await submitSampleService(database, service);
 }

@@ -1,10 +1,7 @@
 import { APP_REDIRECT_URI, loadConfiguration, SSO_CALLBACK_PATH } from '../../server/configuration';
-import { createDatabase } from '../../server/db/database';
-import { migrateDatabase } from '../../server/db/migrateDatabase';
 import { startServer } from '../../server/startServer';
 import { sampleUsers } from '../sampleData/sampleAccounts';
 import type { ProviderAccount } from './AccountChooser';
-import { seedDatabase } from './seedDatabase';
 import { startOpenIdProvider } from './startOpenIdProvider';
 
 /** Fixed, so that a session survives a restart. */
@@ -20,7 +17,6 @@ const providerAccounts: ProviderAccount[] = [
 ];
 
 interface BackendOptions {
-  /** An existing database. It is migrated and, while it has no home, seeded. */
   databaseUrl: string;
   port: number;
   /** The origin of the browser preview, such as `http://localhost:8081`. */
@@ -29,12 +25,11 @@ interface BackendOptions {
   providerPort?: number;
 }
 
-export interface Backend {
-  url: string;
+interface Backend {
   close(): Promise<void>;
 }
 
-/** Starts the real server on the sample data, with the development OpenID provider. */
+/** Starts the real server, and an OpenID provider that has the sample users. */
 export async function startBackend({
   databaseUrl,
   port,
@@ -42,14 +37,6 @@ export async function startBackend({
   host = '127.0.0.1',
   providerPort = 0,
 }: BackendOptions): Promise<Backend> {
-  const database = createDatabase(databaseUrl);
-  try {
-    await migrateDatabase(database);
-    await seedDatabase(database, new Date());
-  } finally {
-    await database.destroy();
-  }
-
   const url = `http://localhost:${port}`;
   const provider = await startOpenIdProvider({
     port: providerPort,
@@ -71,7 +58,6 @@ export async function startBackend({
       }),
     );
     return {
-      url,
       async close() {
         await Promise.all([server.close(), provider.close()]);
       },

@@ -4,6 +4,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import type { BrowserContextOptions, Route } from 'playwright-core';
+import { seedDatabase } from '../../../dev/backend/seedDatabase';
 import { startBackend } from '../../../dev/backend/startBackend';
 import { createDatabase } from '../../../server/db/database';
 import { createTestDatabase } from '../server/testDatabase';
@@ -11,11 +12,11 @@ import { launchChromium } from './launchChromium';
 
 // The export inlines the server's address and Metro caches it, so the address is fixed and the
 // browser maps it to the server's port.
-const SERVER_HOST = 'office.localhost';
+export const SERVER_HOST = 'office.localhost';
 const PREVIEW_URL = 'http://preview.localhost';
 const EXPORT_DIRECTORY = 'dev/preview/dist';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 export type PreviewStack = Awaited<ReturnType<typeof startPreviewStack>>;
 
@@ -57,6 +58,7 @@ export async function startPreviewStack() {
     previewUrl: PREVIEW_URL,
   });
   const database = createDatabase(testDatabase.url);
+  await seedDatabase(database, new Date());
   const browser = await launchChromium(SERVER_HOST, port);
 
   return {

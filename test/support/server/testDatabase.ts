@@ -1,8 +1,8 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Client } from 'pg';
+import { createMigratedDatabase } from '../../../dev/createMigratedDatabase';
 import { connectToPostgres, getDatabaseUrl } from '../../../dev/developmentPostgres';
-import { createDatabase } from '../../../server/db/database';
-import { migrateDatabase, migrationScripts } from '../../../server/db/migrateDatabase';
+import { migrationScripts } from '../../../server/db/migrateDatabase';
 
 const TEMPLATE_PREFIX = 'cipresso_template_';
 
@@ -32,12 +32,7 @@ async function prepareTemplate(client: Client) {
   if (rows.some(({ name }) => name === templateName)) return templateName;
 
   for (const { name } of rows) await client.query(`DROP DATABASE ${name}`);
-  // Renamed only when complete, so that an interrupted run leaves no unmigrated template.
-  const incompleteName = `${templateName}_incomplete`;
-  await client.query(`CREATE DATABASE ${incompleteName}`);
-  const database = createDatabase(getDatabaseUrl(incompleteName));
-  await migrateDatabase(database).finally(() => database.destroy());
-  await client.query(`ALTER DATABASE ${incompleteName} RENAME TO ${templateName}`);
+  await createMigratedDatabase(client, templateName);
   return templateName;
 }
 
