@@ -1,4 +1,4 @@
-import get from 'es-toolkit/compat/get';
+import { mapValues } from 'es-toolkit/object';
 import { z } from 'zod';
 import type { OptionGroup } from '../text/optionLabels';
 import type { ServiceContent } from './serviceContent';
@@ -92,11 +92,16 @@ export function isFieldPath(path: string): path is FieldPath {
   return Object.hasOwn(fieldKinds, path);
 }
 
+/** Split once, because every validation and comparison reads every field. */
+const pathSegments = mapValues(fieldKinds, (_kind, path) => path.split('.'));
+
 export function getFieldValue<Path extends FieldPath>(
   content: ServiceContent,
   path: Path,
 ): FieldValue<Path> {
-  return get(content, path as string) as FieldValue<Path>;
+  let value: unknown = content;
+  for (const key of pathSegments[path]) value = (value as Record<string, unknown>)[key];
+  return value as FieldValue<Path>;
 }
 
 export function isFieldAnswered(content: ServiceContent, path: FieldPath): boolean {
