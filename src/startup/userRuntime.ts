@@ -85,7 +85,9 @@ export async function startUserRuntime({
     (error: unknown) => crashReporter.reportError(error, 'deletePristineDrafts'),
   );
 
-  const worker = createSendWorker({ ...userDependencies, api });
+  // The worker keeps a late response: a receipt replaced by a 401 would mark the post as unread.
+  const workerApi = createOfficeApi(httpClient, session);
+  const worker = createSendWorker({ ...userDependencies, api: workerApi });
   const queueStore = createSendQueueStore({ services, worker, crashReporter });
   const subscriptions = [
     queueStore.stopMirroring,

@@ -144,12 +144,12 @@ describe.each([
   });
 });
 
-it('wipes a service whose receipt arrives just after the session expires', async () => {
+it('wipes a service whose receipt arrives just after the session ends', async () => {
   const device: TestDevice = await startDevice({
     async fetch(url, init) {
       const response = await fetch(url, init);
       if (init.method === 'POST' && url.includes('/services'))
-        shiftClock(device.dependencies, { days: 14 });
+        device.getUserRuntime().session.end();
       return response;
     },
   });
