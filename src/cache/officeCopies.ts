@@ -14,7 +14,7 @@ const PREFETCH_BATCH_SIZE = 4;
 
 export type OfficeCopyResult =
   | { kind: 'available'; copy: OfficeCopy; isCached: boolean }
-  /** The server gave no verdict. */
+  /** The request failed, and a retry can succeed. */
   | { kind: 'offline' }
   /** The service was deleted or is no longer this user's. */
   | { kind: 'gone' };

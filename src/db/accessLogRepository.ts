@@ -23,7 +23,7 @@ async function insertEntry(sql: Sql, entry: AccessLogEntry): Promise<void> {
 
 /**
  * Autosave writes twice a second, so consecutive changes to one service extend one entry. A sealed
- * entry is left alone, because the server may already hold its id.
+ * entry is immutable, because the server may already hold its id.
  */
 export async function appendChangeEntry(sql: Sql, entry: AccessLogEntry): Promise<void> {
   const row = await sql.get<{ entry: string }>(

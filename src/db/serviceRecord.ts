@@ -4,7 +4,7 @@ import { isTransitionAllowed, type ServiceStatus } from '@/shared/model/status';
 import type { WizardStep } from '@/shared/model/steps';
 import type { ValidationError } from '@/shared/model/validationError';
 
-/** Why an attempt ended without a verdict from the office. */
+/** Why an attempt ended with neither an acceptance nor a rejection. */
 export type SendFailure = 'network' | 'server' | 'unauthorized' | 'device';
 
 /** The retry state of a service that is `to_send` or `sending`. */
@@ -28,7 +28,7 @@ export interface ServiceRecord {
   /** The name of the deceased, or '' while none is typed. */
   displayName: string;
   createdAt: string;
-  /** The last edit, Send, "Reopen" or verdict of the office. Retries leave it alone. */
+  /** The last edit, Send, "Reopen", acceptance or rejection. A retry does not change it. */
   updatedAt: string;
   /** The last acceptance. The edit draft of a sent service carries it too. */
   sentAt: string | null;

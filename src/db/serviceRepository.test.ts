@@ -69,7 +69,7 @@ async function acceptService() {
 }
 
 describe('saveDraft', () => {
-  it('stores the text as typed, with the step and a tidy display name', async () => {
+  it('stores the text as typed, with the step and a sanitised display name', async () => {
     const fields = { 'deceased.firstName': ' Anna  Maria', 'deceased.birthDate': '31/02/19' };
 
     await saveFields(fields);
@@ -103,7 +103,7 @@ describe('saveDraft', () => {
     expect(await services.loadService(localId)).toMatchObject({ errors: [{ field: 'photo' }] });
   });
 
-  it('leaves to_correct alone on a change of step', async () => {
+  it('keeps to_correct on a change of step', async () => {
     await rejectService('funeral.cemetery');
 
     await saveFields({});
@@ -162,7 +162,7 @@ describe('the access log', () => {
 });
 
 describe('the queue', () => {
-  it('takes one submission from a double tap on Send', async () => {
+  it('creates one submission from a double tap on Send', async () => {
     const results = await Promise.allSettled([queueService(), queueService()]);
 
     expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected']);

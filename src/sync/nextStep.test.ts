@@ -74,7 +74,7 @@ it('counts the fields to correct', () => {
   expect(getNextStep(record, online)).toEqual({ kind: 'correct', errorCount: 2 });
 });
 
-it('tells a conflict from a refusal', () => {
+it('distinguishes a conflict from a refusal', () => {
   const record = createReturnedRecord('service');
 
   expect(getNextStep(record, online)).toEqual({ kind: 'readMessage' });

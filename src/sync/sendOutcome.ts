@@ -20,7 +20,7 @@ export function isMediaMissing(failure: ApiFailure | null): boolean {
   );
 }
 
-/** Returns null for a failure that a retry can cure. */
+/** Returns null for a retryable failure. */
 export function toRejection(failure: ApiFailure | null): Rejection | null {
   switch (failure?.kind) {
     case 'rejected':

@@ -7,8 +7,8 @@ import { createFakeProcess, type FakeProcess } from './fakeProcess';
 export interface FakeDependencies extends FakeDevice {
   fetch: Fetch;
   /**
-   * Kills the app. Its timers and listeners go, its open transaction rolls back, and its calls to
-   * the database, the secure store, the notifier and the network never settle.
+   * Kills the app. Its timers and listeners are removed, its open transaction rolls back, and its
+   * calls to the database, the secure store, the notifier and the network never settle.
    */
   kill(): void;
   /** Race it against an app promise that a kill can leave unsettled. */

@@ -1,7 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { minBy } from 'es-toolkit/array';
 
-/** Stands still until `advance` is called. Timers follow elapsed time, as they do on a phone. */
+/** Time passes only in `advance`. Timers follow elapsed time, as they do on a phone. */
 export function createFakeClock(startTime: Date) {
   const timers = new Set<{ callback: () => void; dueAtMs: number }>();
   let originMs = startTime.getTime();

@@ -1,7 +1,7 @@
 import type { Fetch } from '@/device/network';
 import { createListeners } from './listeners';
 
-export interface RecordedRequest {
+interface RecordedRequest {
   method: string;
   url: string;
   /** The URL's path, without the query. */

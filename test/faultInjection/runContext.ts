@@ -10,7 +10,7 @@ export interface RunContext {
   serverClock: ReturnType<typeof createTestClock>;
   homeId: string;
   phone: TestPhone;
-  /** The name of each fault that has struck. */
+  /** The name of each fault that was injected. */
   injectedFaults: string[];
 }
 

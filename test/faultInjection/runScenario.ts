@@ -31,7 +31,7 @@ async function recordVisit({ phone }: RunContext, visit: Visit): Promise<Tracked
 }
 
 /** Makes the planned edit of a sent service, and re-applies one that was changed at the office. */
-async function actAsUser({ phone, homeId }: RunContext, service: TrackedService) {
+async function performUserAction({ phone, homeId }: RunContext, service: TrackedService) {
   const { status, remoteId, conflictRemoteId } = await phone.loadService(service.localId);
   if (conflictRemoteId) {
     await phone.reapplyChanges(service.localId);
@@ -70,7 +70,7 @@ const eventHandlers = {
   },
 };
 
-/** Plays the faulty rounds, and then lets the app recover with no fault and no "Retry now". */
+/** Runs the rounds with faults, and then lets the app recover with no fault and no "Retry now". */
 export async function runScenario(context: RunContext, scenario: Scenario) {
   const { phone } = context;
   const services: TrackedService[] = [];
@@ -78,14 +78,14 @@ export async function runScenario(context: RunContext, scenario: Scenario) {
   for (const { visit, event, fault } of scenario) {
     services.push(await recordVisit(context, visit));
     for (const service of services) {
-      await actAsUser(context, service);
+      await performUserAction(context, service);
       await eventHandlers[event](context, service);
     }
     await syncWithFault(context, fault);
   }
 
   for (let roundIndex = 0; roundIndex < RECOVERY_ROUND_COUNT; roundIndex += 1) {
-    for (const service of services) await actAsUser(context, service);
+    for (const service of services) await performUserAction(context, service);
     const { clock } = phone.device;
     clock.setTime(new Date(clock.now().getTime() + MAX_RETRY_DELAY_MS));
     await phone.syncUntilIdle();

@@ -20,7 +20,7 @@ const visitArbitrary = fc.record({
   hasEdit: fc.boolean(),
 });
 
-/** A fault strikes after `skipCount` requests or SQL statements of one sync. */
+/** A fault is injected after `skipCount` requests or SQL statements of one sync. */
 const faultArbitrary = fc.oneof(
   {
     weight: 3,

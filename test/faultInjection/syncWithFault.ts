@@ -34,7 +34,7 @@ function createRequestFaults({ server, serverClock, homeId, phone }: RunContext)
   } satisfies Record<RequestFaultName, Interceptor>;
 }
 
-function armFault(context: RunContext, fault: Fault) {
+function scheduleFault(context: RunContext, fault: Fault) {
   const { phone, injectedFaults } = context;
   if ('route' in fault) {
     const injectFault: Interceptor = (request) => {
@@ -57,7 +57,7 @@ function armFault(context: RunContext, fault: Fault) {
 /** Syncs as after a reconnect, and restarts the app if `fault` has killed it. */
 export async function syncWithFault(context: RunContext, fault: Fault) {
   const { phone } = context;
-  armFault(context, fault);
+  scheduleFault(context, fault);
   const wasKilled = await Promise.race([
     phone.device.whenKilled.then(() => true),
     phone.syncUntilIdle({ skipBackoff: true }).then(() => false),

@@ -78,7 +78,7 @@ describe('an edit after an unknown outcome', () => {
     ).rejects.toThrow('Invalid status transition: status=to_send, event=edit');
   });
 
-  it('still refuses "Reopen" after a later attempt is turned away unread', async ({ phone }) => {
+  it('still refuses "Reopen" after a later attempt gets a 429', async ({ phone }) => {
     const localId = await phone.queueService();
     phone.setInterceptor(interceptOnce('POST /services', dropResponse));
     await phone.retryNow();

@@ -1,4 +1,5 @@
 import { describe, expect } from 'vitest';
+import { addUserToHome, removeUserFromHome } from '../../server/auth/memberships';
 import { publishRuleSet } from '../../server/homes/ruleSets';
 import { shiftClock } from '../support/app/shiftClock';
 import { fixtureRuleSet } from '../support/fixtures/serviceFixtures';
@@ -10,14 +11,13 @@ import { listOfficeVersions } from '../support/sync/officeRecords';
 import { createRecordedService } from '../support/sync/recordedService';
 import { it } from './syncTest';
 
-describe('a home that is added after sign-in', () => {
-  async function addHome(server: TestServer, { operator }: TestHome) {
-    const { id: homeId } = await createTestHome(server);
-    const membership = { homeId, userId: operator.user.id };
-    await server.database.insertInto('memberships').values(membership).execute();
-    return homeId;
-  }
+async function addHome(server: TestServer, { operator }: TestHome) {
+  const { id: homeId } = await createTestHome(server);
+  await addUserToHome(server.database, operator.user.id, homeId);
+  return homeId;
+}
 
+describe('a home that is added after sign-in', () => {
   it('has its rule set cached by the sync that refreshes the token', async ({
     server,
     home,
@@ -46,8 +46,9 @@ describe('a home that is added after sign-in', () => {
 });
 
 describe('a user who is removed from a home', () => {
-  async function removeOperator({ database }: TestServer, { operator }: TestHome) {
-    await database.deleteFrom('memberships').where('userId', '=', operator.user.id).execute();
+  async function removeOperator(server: TestServer, home: TestHome) {
+    await addHome(server, home);
+    await removeUserFromHome(server.database, home.operator.user.id, home.id);
   }
 
   it('keeps a queued service, with the rule set that opens it', async ({ server, home, phone }) => {

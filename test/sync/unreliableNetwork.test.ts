@@ -79,7 +79,11 @@ describe('attachments', () => {
     );
   });
 
-  it('uploads again, unasked, what the server has lost', async ({ server, home, phone }) => {
+  it('uploads again, without a prompt, the images that the server has lost', async ({
+    server,
+    home,
+    phone,
+  }) => {
     const localId = await phone.queueService(createSignedByThree());
     phone.setInterceptor(interceptOnce('POST /services', dropRequest));
     await phone.retryNow();

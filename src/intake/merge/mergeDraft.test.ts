@@ -80,7 +80,7 @@ describe('fields', () => {
     expect(mergeContents({ typedFields, office: base }).draft.fields).toMatchObject(typedFields);
   });
 
-  it('asks nothing about a field that the merged answers rule out', () => {
+  it('reports no clash in a field that the merged values exclude', () => {
     const { clashes } = mergeContents({
       typedFields: { 'funeral.disposition': 'cremation' },
       office: changeBase({ 'funeral.burialType': 'family_tomb' }),
@@ -197,6 +197,14 @@ describe('images', () => {
     expect(content.signatures).toEqual([office.signatures[0], local.signatures[1]]);
   });
 
+  it('keeps the local signature when its signer also signed again elsewhere', () => {
+    const local = addSignature(base);
+
+    const { content } = mergeContents({ local, office: addSignature(base) });
+
+    expect(content.signatures).toEqual(local.signatures);
+  });
+
   it('voids no signature when the office corrects the name of the deceased', () => {
     const { content } = mergeContents({
       local: addSignature(base, elena.id),
@@ -207,7 +215,7 @@ describe('images', () => {
     expect(checkSignatures(content)).toEqual([]);
   });
 
-  it('does not revive a signature that the user has outdated', () => {
+  it('leaves a signature outdated when the user changed its statement', () => {
     const { content } = mergeContents({
       typedFields: { 'funeral.disposition': 'cremation' },
       office: changeBase({ 'death.doctor': 'Sartori' }),

@@ -69,7 +69,7 @@ export function mergeDraft(
   const signatures = mergeSignatures(drafts, familyMembers, merger);
   const mergedDraft = { fields, photo, procedures, familyMembers, signatures };
 
-  // The office's changes void no signature made here. Those that it holds are not ours to alter.
+  // The office's changes invalidate no local signature. Those that it holds are immutable.
   const { content } = normalizeDraft(mergedDraft, ruleSet, officeContent);
   const currentSignatures = keepSignaturesCurrent(localContent, content).signatures.map(
     (signature) => officeContent.signatures.find(({ id }) => id === signature.id) ?? signature,

@@ -44,7 +44,7 @@ export function mergeFamilyMembers(
   const members = [...drafts.office.familyMembers, ...drafts.local.familyMembers];
 
   return uniqBy(members, ({ id }) => id).flatMap((member) => {
-    // Signing counts as a change, so that a removal never drops a new signature unasked.
+    // Signing counts as a change, so that the user decides before a new signature is dropped.
     const versions = mapValues(drafts, ({ familyMembers, signatures }) => ({
       details: familyMembers.find(({ id }) => id === member.id),
       signatureId: signatures.find(({ signerId }) => signerId === member.id)?.id,

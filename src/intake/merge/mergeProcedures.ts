@@ -4,7 +4,7 @@ import type { Procedure } from '@/shared/model/serviceContent';
 import type { ServiceDraft } from '@/shared/model/serviceDraft';
 import type { ValueMerger, Versions } from './difference';
 
-/** A state that follows the answers counts as null: it is nobody's change. */
+/** A derived state counts as null, because neither side set it. */
 export function mergeProcedures(
   drafts: Versions<ServiceDraft>,
   { mergeValue }: ValueMerger,

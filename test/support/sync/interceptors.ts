@@ -6,7 +6,7 @@ interface InterceptedRequest {
   forward(overrides?: RequestInit): Promise<Response>;
 }
 
-/** Stands between the app and the server. */
+/** Handles each request of the app in place of `fetch`. */
 export type Interceptor = (request: InterceptedRequest) => Promise<Response>;
 
 export const forwardRequest: Interceptor = ({ forward }) => forward();
