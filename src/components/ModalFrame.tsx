@@ -3,6 +3,7 @@ import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme';
 import { useDialogStore } from './dialog/dialogContext';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { OverlayHost } from './OverlayHost';
 import type { PressHandler } from './usePressGuard';
 
@@ -45,7 +46,10 @@ export function ModalFrame({
       onRequestClose={handleRequestClose}
     >
       <SafeAreaProvider style={transparent && { backgroundColor: colors.scrim }}>
-        <OverlayHost modalId={modalId}>{children}</OverlayHost>
+        <OverlayHost modalId={modalId}>
+          {children}
+          <DoubleTapGuard />
+        </OverlayHost>
       </SafeAreaProvider>
     </Modal>
   );

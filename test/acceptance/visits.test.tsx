@@ -1,6 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/components/wizard/frame/WizardFooter';
 import { createMrzLines, encodePassportMrz } from '../../dev/sampleCards/mrzLines';
 import { deceasedCardData } from '../../dev/sampleCards/sampleCards';
 import { selectOption } from '../support/formActions';
@@ -27,10 +26,9 @@ async function startService(languageCodes = ['en']) {
   return app;
 }
 
-async function pressNext(app: TestApp, expectedStepName: string) {
+async function pressNext(expectedStepName: string) {
   await pressControl('button', /^(Next|Avanti)$/);
   await waitForStep(expectedStepName);
-  await app.advanceClock(DOUBLE_TAP_INTERVAL_MS);
 }
 
 async function sendAndWaitForRow(expectedRowName: RegExp) {
@@ -47,7 +45,7 @@ async function addChild(name: string) {
   await pressControl('button', 'Add family member');
   fireEvent.changeText(await screen.findByLabelText('Full name'), name);
   selectOption('Relationship', 'child');
-  await pressControl('button', 'Save');
+  await pressControl('button', 'Done');
 }
 
 function getOfficeCopy(app: TestApp) {
@@ -66,7 +64,7 @@ test('a home death at night: a widow of 101 is sent with no funeral date, which 
   });
   chooseSuggestion('Relationship', 'Child');
 
-  await pressNext(app, 'Deceased');
+  await pressNext('Deceased');
   typeInFields({ 'First name': 'Rosa', 'Last name': 'Bellini', 'Tax code': 'bllrso25c54g778g' });
   expect(await screen.findByRole('button', { name: '2025 · 1 year old' })).toBeVisible();
   expect(getInput('Birth date')).toHaveDisplayValue('');
@@ -79,14 +77,14 @@ test('a home death at night: a widow of 101 is sent with no funeral date, which 
     'Expiry date': '14.3.2019',
   });
 
-  await pressNext(app, 'Death');
+  await pressNext('Death');
   chooseSuggestion('Date of death', 'Today');
   typeInFields({ 'Time of death': '0255' });
   chooseSegment('Place type', 'Home');
-  await pressNext(app, 'Funeral');
+  await pressNext('Funeral');
   chooseSegment('Burial or cremation', 'Burial');
-  await pressNext(app, 'Procedures');
-  await pressNext(app, 'Summary');
+  await pressNext('Procedures');
+  await pressNext('Summary');
   expect(screen.getByText('This document has expired')).toBeVisible();
   await signOnPad('Marco Ferrante');
   await sendAndWaitForRow(/^Rosa Bellini.*Sent/);
@@ -128,15 +126,15 @@ test("a hospital death with cremation: a late signature and the office's new tim
     Phone: '040.000.0002',
   });
   chooseSuggestion('Relationship', 'Child');
-  await pressNext(app, 'Deceased');
+  await pressNext('Deceased');
   typeInFields({ 'First name': 'Carlo', 'Last name': 'Valenti', 'Tax code': 'VLNCRL40S03L424R' });
   await screen.findByDisplayValue('03/11/1940');
-  await pressNext(app, 'Death');
+  await pressNext('Death');
   chooseSuggestion('Date of death', 'Yesterday');
   typeInFields({ 'Time of death': '18.20' });
   chooseSegment('Place type', 'Hospital');
   chooseSuggestion('Place', 'Ospedale di Cattinara');
-  await pressNext(app, 'Funeral');
+  await pressNext('Funeral');
   typeInFields({ 'Funeral date': '12/1/2027', 'Funeral time': '10' });
   chooseSegment('Burial or cremation', 'Cremation');
 
@@ -161,7 +159,7 @@ test("a hospital death with cremation: a late signature and the office's new tim
     funeral: { ...content.funeral, dateTime: officeDateTime },
   }));
   await sendAndWaitForRow(/^Carlo Valenti.*To correct/);
-  expect(screen.getByText('Changed at office')).toBeVisible();
+  expect(await screen.findByText('Changed at office')).toBeVisible();
 
   await pressControl('button', /^Carlo Valenti.*To correct/);
   await pressControl('button', 'Reload and re-apply');
@@ -183,7 +181,7 @@ test('a road accident: a foreign citizen with no tax code, whose brother signs i
   chooseSuggestion('Parentela', 'Fratello/Sorella');
   await pressControl('checkbox', 'Senza codice fiscale');
 
-  await pressNext(app, 'Defunto/a');
+  await pressNext('Defunto/a');
   const passportData = {
     ...deceasedCardData,
     firstName: 'ANDREI',
@@ -200,17 +198,17 @@ test('a road accident: a foreign citizen with no tax code, whose brother signs i
   await pressControl('checkbox', 'Senza codice fiscale');
   typeInFields({ Cittadinanza: 'Rumena' });
 
-  await pressNext(app, 'Decesso');
+  await pressNext('Decesso');
   chooseSuggestion('Data del decesso', 'Ieri');
   typeInFields({ 'Ora del decesso': '23:10' });
   chooseSegment('Tipo di luogo', 'Altro');
   chooseSegment('Causa', 'Incidente');
-  await pressNext(app, 'Funerale');
+  await pressNext('Funerale');
   chooseSegment('Sepoltura o cremazione', 'Sepoltura');
-  await pressNext(app, 'Pratiche');
+  await pressNext('Pratiche');
   expect(screen.getByText('Nulla osta della Procura')).toBeVisible();
 
-  await pressNext(app, 'Riepilogo');
+  await pressNext('Riepilogo');
   await openPad('Ștefan Munteanu');
   await pressControl('button', 'English');
   expect(screen.getByText(/burial of Andrei Munteanu/)).toBeVisible();

@@ -6,6 +6,7 @@ import {
   waitForElementToBeRemoved,
 } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { AUTOSAVE_RETRY_DELAY_MS } from '@/intake/autosave/createAutosave';
 import { MAX_SIGNATURE_BYTES } from '@/shared/model/limits';
 import {
   computeSha256,
@@ -38,7 +39,7 @@ async function loadSignatures(app: TestApp) {
 }
 
 async function confirmAndWaitForClose() {
-  fireEvent.press(await screen.findByLabelText('Confirm'));
+  fireEvent.press(await screen.findByRole('button', { name: 'Confirm', disabled: false }));
   await waitForElementToBeRemoved(() => screen.queryByLabelText('Signature area'));
 }
 
@@ -120,14 +121,25 @@ describe('SignaturePad', () => {
     expect(screen.queryByText('Turn to face the family')).not.toBeOnTheScreen();
   });
 
-  it('keeps the ink after a failed save, so that Confirm can be repeated', async () => {
+  it('keeps a signature under "Not saved" until the disk accepts it', async () => {
+    const app = await renderPad();
+    app.dependencies.sqlDriver.setWritesFailing(true);
+
+    await signOpenPad();
+    expect(screen.getByLabelText('Not saved')).toBeOnTheScreen();
+    app.dependencies.sqlDriver.setWritesFailing(false);
+    await app.advanceClock(AUTOSAVE_RETRY_DELAY_MS);
+
+    expect(await loadSignatures(app)).toHaveLength(1);
+  });
+
+  it('keeps the ink when the PNG cannot be rendered, so that Confirm can be repeated', async () => {
     const app = await renderPad();
     await drawStroke(160);
-    app.dependencies.sqlDriver.setWritesFailing(true);
+    jest.spyOn(Skia.Surface, 'Make').mockReturnValueOnce(null);
 
     pressButton('Confirm');
     await screen.findByText(/^The signature couldn't be saved/);
-    app.dependencies.sqlDriver.setWritesFailing(false);
     await confirmAndWaitForClose();
 
     expect(await loadSignatures(app)).toHaveLength(1);

@@ -1,4 +1,3 @@
-import { delay } from 'es-toolkit/promise';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,6 +5,8 @@ import { useStore } from 'zustand';
 import { createFormatters } from '@/i18n/formatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import { createSignature } from '@/intake/signature/createSignature';
+import { createInkStore } from '@/intake/signature/inkStore';
+import { isSignatureLongEnough } from '@/intake/signature/strokes';
 import type { Signature } from '@/shared/model/signature';
 import type { RuleSet } from '@/shared/rules/ruleSet';
 import type { Signer } from '@/shared/rules/signers';
@@ -20,23 +21,19 @@ import { ModalFrame } from '../ModalFrame';
 import { PadHeader } from './PadHeader';
 import { PadLayout } from './PadLayout';
 import { PadText } from './PadText';
+import { renderSignaturePng } from './renderSignaturePng';
 import { SignatureCanvas } from './SignatureCanvas';
-import { useSignatureInk } from './useSignatureInk';
-
-/** Send lies under Confirm, so the pad stays until the second tap of a double tap has landed. */
-const CLOSE_DELAY_MS = 300;
 
 interface SignaturePadProps {
   signer: Signer;
   ruleSet: RuleSet;
-  /** Resolves to whether the signature was stored. */
-  onSave: (signature: Signature, pngBytes: Uint8Array) => Promise<boolean>;
+  onSave: (signature: Signature, pngBytes: Uint8Array) => Promise<void>;
   onClose: () => void;
 }
 
 export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadProps): ReactNode {
   const dependencies = useDependencies();
-  const { screenOrientation, playLightHaptic } = dependencies;
+  const { screenOrientation, playLightHaptic, crashReporter } = dependencies;
   const confirm = useConfirm();
   const now = useNow();
   // The whole pad is in the signer's language, which need not be the app's.
@@ -45,9 +42,8 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
   const [isNoticeShown, setIsNoticeShown] = useState(false);
 
   const statement = buildStatement(signer, ruleSet, language);
-  const { inkStore, failure, confirmInk } = useSignatureInk(async (pngBytes) =>
-    onSave(await createSignature({ signer, statement, pngBytes }, dependencies), pngBytes),
-  );
+  const [inkStore] = useState(createInkStore);
+  const [failure, setFailure] = useState<'tooShort' | 'saveFailed' | null>(null);
   const isRotated = useStore(inkStore, (ink) => ink.isRotated);
 
   useEffect(() => {
@@ -55,10 +51,19 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
     return () => screenOrientation.applyDefault();
   }, [screenOrientation]);
 
+  useEffect(() => inkStore.subscribe(() => setFailure(null)), [inkStore]);
+
   async function handleConfirm(): Promise<void> {
-    if (!(await confirmInk())) return;
+    const { strokes } = inkStore.getState();
+    if (!isSignatureLongEnough(strokes)) return setFailure('tooShort');
+    try {
+      const pngBytes = renderSignaturePng(strokes);
+      await onSave(await createSignature({ signer, statement, pngBytes }, dependencies), pngBytes);
+    } catch (error) {
+      crashReporter.reportError(error, 'saveSignature');
+      return setFailure('saveFailed');
+    }
     playLightHaptic();
-    await delay(CLOSE_DELAY_MS);
     onClose();
   }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { useAlert } from '../dialog/useAlert';
 import { IconButton } from '../IconButton';
+import { formatPhone } from './formatPhone';
 
 export function CallButton({ name, phone }: { name: string; phone: string }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +14,7 @@ export function CallButton({ name, phone }: { name: string; phone: string }): Re
     if (await systemLinks.dialPhoneNumber(phone)) return;
     await showAlert(
       t('summary.call.unavailableTitle'),
-      t('summary.call.unavailableMessage', { phone }),
+      t('summary.call.unavailableMessage', { phone: formatPhone(phone) }),
     );
   }
 

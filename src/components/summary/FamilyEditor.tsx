@@ -1,5 +1,7 @@
-import { type ReactNode, useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { normalizeFamilyMember } from '@/intake/draft/normalizeDraft';
 import { MAX_FAMILY_MEMBER_COUNT } from '@/shared/model/limits';
 import type { FamilyMember } from '@/shared/model/serviceContent';
 import { useDependencies } from '@/startup/runtimeHooks';
@@ -7,28 +9,43 @@ import { Card } from '../Card';
 import { useConfirm } from '../dialog/useConfirm';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
-import { useDraft, useDraftActions } from '../wizard/draftContext';
+import { useDraft, useDraftStore } from '../wizard/draftContext';
 import { FamilyMemberRow } from './FamilyMemberRow';
 import { FamilyMemberSheet } from './FamilyMemberSheet';
 import { useRequestedItemId } from './useRequestedItemId';
 
-const emptyMember = { name: '', relationship: null, phone: '', isNearestRelative: false };
+function createEmptyMember(id: string): FamilyMember {
+  return { id, name: '', relationship: null, phone: '', isNearestRelative: false };
+}
 
+/** A new member enters the draft with the first keystroke, and is autosaved like any field. */
 export function FamilyEditor(): ReactNode {
   const { t } = useTranslation();
   const { cryptography } = useDependencies();
   const confirm = useConfirm();
-  const actions = useDraftActions();
+  const { actions, getState } = useDraftStore();
   const { familyMembers, signatures } = useDraft((state) => state.draft);
   const requestedId = useRequestedItemId('familyMembers');
-  const editedMember = familyMembers.find(({ id }) => id === requestedId);
-  const [newMember, setNewMember] = useState<FamilyMember | null>(null);
+  const editedMember = requestedId
+    ? (familyMembers.find(({ id }) => id === requestedId) ?? createEmptyMember(requestedId))
+    : null;
 
-  async function deleteMember({ id, name }: FamilyMember): Promise<void> {
-    const hasSigned = signatures.some(({ signerId }) => signerId === id);
+  const openSheet = (memberId: string): void => actions.openField(`familyMembers.${memberId}`);
+  const hasSigned = (memberId: string): boolean =>
+    signatures.some(({ signerId }) => signerId === memberId);
+
+  function saveMember(member: FamilyMember): void {
+    // A closing sheet slides its controls under the second tap of a double tap on Done.
+    if (getState().requestedField === null) return;
+    const isEmpty = isEqual(normalizeFamilyMember(member), createEmptyMember(member.id));
+    if (isEmpty && !hasSigned(member.id)) actions.removeFamilyMember(member.id);
+    else actions.saveFamilyMember(member);
+  }
+
+  async function deleteMember({ id }: FamilyMember): Promise<void> {
     const isConfirmed = await confirm({
-      title: t('summary.family.deleteTitle', { name }),
-      message: t(hasSigned ? 'summary.family.deleteSignedMessage' : 'summary.family.deleteMessage'),
+      title: t('summary.family.deleteTitle'),
+      message: t(`summary.family.${hasSigned(id) ? 'deleteSignedMessage' : 'deleteMessage'}`),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
@@ -41,12 +58,8 @@ export function FamilyEditor(): ReactNode {
     <>
       <SectionLabel>{t('fields.familyMembers')}</SectionLabel>
       <Card>
-        {familyMembers.map((member) => (
-          <FamilyMemberRow
-            key={member.id}
-            member={member}
-            onEdit={() => actions.openField(`familyMembers.${member.id}`)}
-          />
+        {familyMembers.map(normalizeFamilyMember).map((member) => (
+          <FamilyMemberRow key={member.id} member={member} onEdit={() => openSheet(member.id)} />
         ))}
         {familyMembers.length < MAX_FAMILY_MEMBER_COUNT && (
           <Row
@@ -54,24 +67,15 @@ export function FamilyEditor(): ReactNode {
             icon="person-add-outline"
             title={t('summary.family.add')}
             titleColor="accent"
-            onPress={() =>
-              setNewMember(newMember ?? { ...emptyMember, id: cryptography.createUuid() })
-            }
+            onPress={() => openSheet(cryptography.createUuid())}
           />
         )}
       </Card>
-      {newMember && (
-        <FamilyMemberSheet
-          member={newMember}
-          onSave={actions.saveFamilyMember}
-          onClose={() => setNewMember(null)}
-        />
-      )}
       {editedMember && (
         <FamilyMemberSheet
           key={editedMember.id}
           member={editedMember}
-          onSave={actions.saveFamilyMember}
+          onChange={(changes) => saveMember({ ...editedMember, ...changes })}
           onDelete={() => deleteMember(editedMember)}
           onClose={actions.clearRequestedField}
         />

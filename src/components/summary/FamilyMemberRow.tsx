@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { FamilyMember } from '@/shared/model/serviceContent';
 import { Row } from '../Row';
 import { CallButton } from './CallButton';
+import { formatPhone } from './formatPhone';
 import { useRelationshipLabel } from './useRelationshipLabel';
 
 interface FamilyMemberRowProps {
@@ -15,8 +16,9 @@ interface FamilyMemberRowProps {
 export function FamilyMemberRow({ member, onEdit }: FamilyMemberRowProps): ReactNode {
   const { t } = useTranslation();
   const getRelationshipLabel = useRelationshipLabel();
-  const { name, relationship, phone } = member;
-  const subtitle = compact([getRelationshipLabel(relationship), phone]).join(' · ');
+  const { relationship, phone } = member;
+  const name = member.name || t('summary.noName');
+  const subtitle = compact([getRelationshipLabel(relationship), formatPhone(phone)]).join(' · ');
   return onEdit ? (
     <Row
       strong

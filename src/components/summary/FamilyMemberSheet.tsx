@@ -1,55 +1,69 @@
-import { isEqual } from 'es-toolkit/predicate';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
-import { normalizeFamilyMember } from '@/intake/draft/normalizeDraft';
+import { isFieldWithin } from '@/intake/form/isFieldWithin';
 import { relationshipSchema } from '@/shared/model/options';
 import type { FamilyMember } from '@/shared/model/serviceContent';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
-import { checkFamilyMember } from '@/shared/rules/validateService';
 import { Button } from '../Button';
 import type { FieldMessageProps } from '../FieldMessage';
 import { SelectField } from '../SelectField';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import type { PressHandler } from '../usePressGuard';
+import { useDraft } from '../wizard/draftContext';
+import { usualRelationships } from '../wizard/fields/ChoiceField';
 import { inputPresets } from '../wizard/fields/inputPresets';
+import { SuggestionChips } from '../wizard/fields/SuggestionChips';
+import { toOfficeMessage } from '../wizard/fields/useField';
 import { useRelationshipLabel } from './useRelationshipLabel';
 
+type TextProperty = 'name' | 'phone';
+
 interface FamilyMemberSheetProps {
+  /** As it was typed. */
   member: FamilyMember;
-  onSave: (member: FamilyMember) => void;
-  /** Absent for a member who is being added. */
-  onDelete?: PressHandler;
+  onChange: (changes: Partial<FamilyMember>) => void;
+  onDelete: PressHandler;
   onClose: () => void;
 }
 
 export function FamilyMemberSheet({
   member,
-  onSave,
+  onChange,
   onDelete,
   onClose,
 }: FamilyMemberSheetProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const getRelationshipLabel = useRelationshipLabel();
+  const officeErrors = useDraft((state) => state.officeErrors);
+  const issues = useDraft((state) => state.evaluation.issues);
+  const isInDraft = useDraft((state) => state.draft.familyMembers.includes(member));
   const phoneRef = useRef<TextInput>(null);
-  const [input, setInput] = useState(member);
-  const [wasSubmitted, setWasSubmitted] = useState(false);
-  const normalizedMember = normalizeFamilyMember(input);
-  const issues = checkFamilyMember(normalizedMember);
+  const [initialMember] = useState(member);
+  const [isNew] = useState(!isInDraft);
+  // No new message appears while the user types.
+  const [areIssuesVisible, setAreIssuesVisible] = useState(isInDraft);
+  const memberField = `familyMembers.${member.id}`;
 
-  function getMessage(property: 'name' | 'phone'): FieldMessageProps | null {
-    const issue = wasSubmitted && issues.find(({ field }) => field.endsWith(`.${property}`));
-    return issue ? { tone: 'error', text: formatIssueMessage(issue, language) } : null;
+  function getMessage(property: TextProperty): FieldMessageProps | null {
+    const officeError = officeErrors.find(({ field }) => field === `${memberField}.${property}`);
+    if (officeError) return toOfficeMessage(officeError);
+    const issue = issues.find(({ field }) => field === `${memberField}.${property}`);
+    if (!issue || !areIssuesVisible) return null;
+    return { tone: 'error', text: formatIssueMessage(issue, language) };
   }
 
-  function handleSave(): void {
-    setWasSubmitted(true);
-    if (issues.length > 0) return;
-    onSave(normalizedMember);
-    onClose();
+  function changeText(property: TextProperty, text: string): void {
+    if (!getMessage(property)) setAreIssuesVisible(false);
+    onChange({ [property]: text });
+  }
+
+  function handleDone(): void {
+    if (issues.some(({ field }) => isFieldWithin(field, memberField))) setAreIssuesVisible(true);
+    else onClose();
   }
 
   // The inputs are uncontrolled: a value that reached them through the sheet's portal would be
@@ -57,13 +71,12 @@ export function FamilyMemberSheet({
   return (
     <Sheet
       visible
-      title={t(onDelete ? 'summary.family.editTitle' : 'summary.family.newTitle')}
-      hasUnsavedChanges={!isEqual(input, member)}
+      title={t(isNew ? 'summary.family.newTitle' : 'summary.family.editTitle')}
       onClose={onClose}
       footer={
         <>
-          {onDelete && <Button variant="danger" label={t('common.delete')} onPress={onDelete} />}
-          <Button label={t('common.save')} onPress={handleSave} style={styles.saveButton} />
+          {!isNew && <Button variant="danger" label={t('common.delete')} onPress={onDelete} />}
+          <Button label={t('common.done')} onPress={handleDone} style={styles.doneButton} />
         </>
       }
     >
@@ -72,8 +85,8 @@ export function FamilyMemberSheet({
         label={t('summary.family.name')}
         required
         message={getMessage('name')}
-        defaultValue={member.name}
-        onChangeText={(name) => setInput((current) => ({ ...current, name }))}
+        defaultValue={initialMember.name}
+        onChangeText={(name) => changeText('name', name)}
         onSubmitEditing={() => phoneRef.current?.focus()}
       />
       <TextField
@@ -81,10 +94,10 @@ export function FamilyMemberSheet({
         ref={phoneRef}
         label={t('fields.principal.phone')}
         message={getMessage('phone')}
-        defaultValue={member.phone}
+        defaultValue={initialMember.phone}
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
-        onChangeText={(phone) => setInput((current) => ({ ...current, phone }))}
+        onChangeText={(phone) => changeText('phone', phone)}
       />
       <SelectField
         label={t('fields.principal.relationship')}
@@ -92,11 +105,18 @@ export function FamilyMemberSheet({
           value,
           label: getRelationshipLabel(value),
         }))}
-        value={input.relationship}
-        onChange={(relationship) => setInput((current) => ({ ...current, relationship }))}
+        value={member.relationship}
+        onChange={(relationship) => onChange({ relationship })}
+      />
+      <SuggestionChips
+        fieldLabel={t('fields.principal.relationship')}
+        suggestions={usualRelationships}
+        value={member.relationship}
+        formatLabel={getRelationshipLabel}
+        onChoose={(relationship) => onChange({ relationship })}
       />
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });
+const styles = StyleSheet.create({ doneButton: { flex: 1 } });

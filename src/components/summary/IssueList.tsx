@@ -1,17 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '@/i18n/useLanguage';
+import { listErrorsToFix } from '@/intake/form/draftIssues';
+import { isFieldWithin } from '@/intake/form/isFieldWithin';
 import type { ValidationError } from '@/shared/model/validationError';
 import { isBlockingIssue, type Issue } from '@/shared/rules/issue';
 import { toValidationError } from '@/shared/rules/issueMessages';
 import { useDraft } from '../wizard/draftContext';
-import { listErrorsToFix } from './draftIssues';
 import { IssueCard } from './IssueCard';
+import { useRequestedItemId } from './useRequestedItemId';
 
 export function IssueList(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const issues = useDraft((state) => state.evaluation.issues);
+  // A half-typed family member would otherwise move the content behind the open sheet.
+  const editedMemberId = useRequestedItemId('familyMembers');
+  const issues = useDraft((state) => state.evaluation.issues).filter(
+    ({ field }) => !editedMemberId || !isFieldWithin(field, `familyMembers.${editedMemberId}`),
+  );
   const officeErrors = useDraft((state) => state.officeErrors);
   const translateIssue = (issue: Issue): ValidationError =>
     toValidationError(issue, language, 'local');

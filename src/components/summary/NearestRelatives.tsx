@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { listSigners, type Signer } from '@/shared/rules/signers';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -34,21 +33,20 @@ export function NearestRelatives(): ReactNode {
             <AppText variant="caption" color="textMuted">
               {t('summary.nearestRelatives.explanation')}
             </AppText>
-            <View>
-              {listSigners(content).map((signer) => {
-                const name = signer.name || t('steps.principal');
-                return (
-                  <CheckboxRow
-                    key={signer.id}
-                    label={name}
-                    description={getRelationshipLabel(signer.relationship)}
-                    accessibilityLabel={t('summary.nearestRelatives.checkbox', { name })}
-                    checked={signer.facts.hasCremationParagraph}
-                    onChange={(isChecked) => setNearestRelative(signer, isChecked)}
-                  />
-                );
-              })}
-            </View>
+
+            {listSigners(content).map((signer) => {
+              const name = signer.name || t('summary.noName');
+              return (
+                <CheckboxRow
+                  key={signer.id}
+                  label={name}
+                  description={getRelationshipLabel(signer.relationship)}
+                  accessibilityLabel={t('summary.nearestRelatives.checkbox', { name })}
+                  checked={signer.facts.hasCremationParagraph}
+                  onChange={(isChecked) => setNearestRelative(signer, isChecked)}
+                />
+              );
+            })}
           </Card>
         </FieldAnchor>
       </FieldRow>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ServiceContent } from '@/shared/model/serviceContent';
@@ -23,20 +23,21 @@ export interface ReviewProps {
 interface ReviewCardProps extends Pick<ReviewProps, 'onEdit'> {
   step: WizardStep;
   headline: string;
+  subtitle?: string;
   photo?: ReactNode;
   /** Shown in place of "Edit" in a read-only review. */
   readOnlyAction?: ReactNode;
-  /** Rows, in groups that hairlines divide. An empty group is left out. */
-  rowGroups: ReactNode[][];
+  children: ReactNode;
 }
 
 export function ReviewCard({
   step,
   headline,
+  subtitle,
   photo,
   readOnlyAction,
   onEdit,
-  rowGroups,
+  children,
 }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
   const stepName = t(`steps.${step}`);
@@ -49,6 +50,11 @@ export function ReviewCard({
             {stepName}
           </AppText>
           <AppText variant="bodyStrong">{headline}</AppText>
+          {subtitle ? (
+            <AppText variant="caption" color="textMuted">
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
         {onEdit ? (
           <EditStepButton stepName={stepName} onPress={() => onEdit(step)} />
@@ -56,14 +62,7 @@ export function ReviewCard({
           readOnlyAction
         )}
       </View>
-      {rowGroups.map(
-        (rows, index) =>
-          rows.length > 0 && (
-            <View key={index} style={styles.rows}>
-              {rows}
-            </View>
-          ),
-      )}
+      {Children.toArray(children).length > 0 && <View style={styles.rows}>{children}</View>}
     </Card>
   );
 }

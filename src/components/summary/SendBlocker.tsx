@@ -2,52 +2,71 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '@/i18n/useLanguage';
+import { listErrorsToFix } from '@/intake/form/draftIssues';
 import { isBlockingIssue } from '@/shared/rules/issue';
 import { formatIssueMessage } from '@/shared/rules/issueMessages';
 import { REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
 import { Button } from '../Button';
 import { FieldMessage } from '../FieldMessage';
 import { useDraft, useDraftActions } from '../wizard/draftContext';
-import { listErrorsToFix } from './draftIssues';
 
-/** Says why Send is disabled, and opens the first error or, when there is none, the pad. */
-export function SendBlocker(): ReactNode {
+interface Blocker {
+  reason: string;
+  action?: { label: string; field: string };
+}
+
+function useBlocker(): Blocker | null {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { openField } = useDraftActions();
   const issues = useDraft((state) => state.evaluation.issues);
   const hasConflict = useDraft((state) => state.hasConflict);
-  const errors = listErrorsToFix(issues);
-  const firstIssue = errors[0] ?? issues.find(isBlockingIssue);
+  if (hasConflict) return { reason: t('summary.sendBlockedByConflict') };
 
-  if (hasConflict) return <Reason text={t('summary.sendBlockedByConflict')} />;
-  if (!firstIssue) return null;
-  const reason =
-    errors.length > 0
-      ? t('summary.sendBlockedByErrors', { count: errors.length })
-      : formatIssueMessage(firstIssue, language);
+  const errors = listErrorsToFix(issues);
+  if (errors[0]) {
+    return {
+      reason: t('summary.sendBlockedByErrors', { count: errors.length }),
+      action: { label: t('summary.fixNow'), field: errors[0].field },
+    };
+  }
+
+  const signatureIssue = issues.find(isBlockingIssue);
+  if (!signatureIssue) return null;
+  // Ticking the principal as a nearest relative afterwards would outdate the signature.
+  const relativesIssue = issues.find(({ code }) => code === 'no_nearest_relatives');
+  if (relativesIssue) {
+    return {
+      reason: t('summary.tickBeforeSigning'),
+      action: { label: t('summary.showRelatives'), field: relativesIssue.field },
+    };
+  }
+  return {
+    reason: formatIssueMessage(signatureIssue, language),
+    action: { label: t('summary.signNow'), field: signatureIssue.field },
+  };
+}
+
+/** Says why Send is disabled, and opens the control that is needed next. */
+export function SendBlocker(): ReactNode {
+  const { openField } = useDraftActions();
+  const blocker = useBlocker();
+  if (!blocker) return null;
+
+  const { reason, action } = blocker;
   return (
     <View style={styles.row}>
       <View style={styles.reason}>
-        <Reason text={reason} />
+        <FieldMessage
+          tone="hint"
+          icon="information-circle-outline"
+          text={reason}
+          maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}
+        />
       </View>
-      <Button
-        variant="text"
-        label={t(errors.length > 0 ? 'summary.fixNow' : 'summary.signNow')}
-        onPress={() => openField(firstIssue.field)}
-      />
+      {action && (
+        <Button variant="text" label={action.label} onPress={() => openField(action.field)} />
+      )}
     </View>
-  );
-}
-
-function Reason({ text }: { text: string }): ReactNode {
-  return (
-    <FieldMessage
-      tone="hint"
-      icon="information-circle-outline"
-      text={text}
-      maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}
-    />
   );
 }
 
@@ -60,5 +79,5 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.sm,
     marginRight: -spacing.md,
   },
-  reason: { flex: 1 },
+  reason: { flex: 1, paddingVertical: spacing.sm },
 });

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { isBlockingIssue } from '@/shared/rules/issue';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { Button } from '../Button';
@@ -30,9 +29,6 @@ export function SendButton(): ReactNode {
       label={t('summary.send')}
       disabled={isBlocked}
       onPress={handleSend}
-      style={styles.button}
     />
   );
 }
-
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });

@@ -77,6 +77,21 @@ describe('issues', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
     expect(screen.queryByText(/hearsePlate/)).not.toBeOnTheScreen();
   });
+
+  it('opens the row of a procedure that the office asks for, although it does not apply', async () => {
+    const field = 'procedures.mortuary_release.state';
+    const message = 'The body is at the mortuary';
+    const errors = [
+      { field, step: 'procedures', code: 'required', message, origin: 'office' } as const,
+    ];
+    await renderReturnedService({ answer: 422, errors });
+
+    fireEvent.press(await screen.findByText(message));
+    await waitForStep('Procedures');
+
+    expect(screen.getByText('Mortuary release')).toBeOnTheScreen();
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
 });
 
 describe('family members', () => {
@@ -86,21 +101,44 @@ describe('family members', () => {
     pressButton('Add family member');
     typeInFields({ 'Full name': " Nicolò  D'Angelo ", Phone: '0039 340.000 0002' });
     selectOption('Relationship', 'grandchild');
-    pressButton('Save');
+    pressButton('Done');
 
-    expect(screen.getByText('Grandchild · +393400000002')).toBeOnTheScreen();
+    expect(screen.getByText('Grandchild · +39 340 000 0002')).toBeOnTheScreen();
     expect(screen.getByLabelText("Sign: Nicolò D'Angelo")).toBeOnTheScreen();
   });
 
-  it('names what is wrong instead of saving an invalid member', async () => {
+  it('names what is wrong instead of closing on an invalid member', async () => {
     await renderSummary();
 
     pressButton('Add family member');
     typeInField('Phone', '12');
-    pressButton('Save');
+    pressButton('Done');
 
     expect(screen.getByText('Required')).toBeOnTheScreen();
     expect(screen.getByText('Enter a phone number of 6 to 15 digits')).toBeOnTheScreen();
+  });
+
+  it('keeps a half-typed member across a kill, and lists its error', async () => {
+    const app = await renderSummary();
+    pressButton('Add family member');
+    typeInFields({ 'Full name': 'Elena', Phone: '340' });
+    await app.advanceClock(500);
+
+    await app.restart(`/wizard/${app.localId}`);
+
+    expect(await screen.findByLabelText('Edit: Elena')).toBeOnTheScreen();
+    expect(screen.getByText('Enter a phone number of 6 to 15 digits')).toBeOnTheScreen();
+  });
+
+  it('keeps no member whose input was erased', async () => {
+    await renderSummary();
+
+    pressButton('Add family member');
+    typeInField('Full name', 'E');
+    typeInField('Full name', '');
+    pressButton('Done');
+
+    expect(screen.queryByText('No name yet', { includeHiddenElements: true })).toBeNull();
   });
 
   it('edits a member', async () => {
@@ -108,7 +146,7 @@ describe('family members', () => {
 
     pressButton('Edit: Elena Ferrante');
     typeInField('Full name', 'Elena Rossi');
-    pressButton('Save');
+    pressButton('Done');
 
     expect(screen.getByLabelText('Edit: Elena Rossi')).toBeOnTheScreen();
     expect(screen.queryByText('Elena Ferrante')).not.toBeOnTheScreen();
@@ -136,6 +174,30 @@ describe('signatures', () => {
     pressButton('Sign now');
 
     expect(await screen.findByLabelText('Signature area')).toBeOnTheScreen();
+  });
+
+  it('offers the missing answer instead of the pad while the statement has a blank', async () => {
+    await renderSummary(createUnsignedContent({ 'deceased.lastName': '' }));
+    expect(screen.queryByLabelText('Sign: Marco Ferrante')).not.toBeOnTheScreen();
+
+    pressButton('Fill in');
+
+    await waitFor(() => expect(getFocusedInputLabel()).toBe('Last name'));
+  });
+
+  it('allows a signature while an answer outside the statement is missing', async () => {
+    await renderSummary(createUnsignedContent({ 'deceased.taxCode': '' }));
+
+    expect(screen.getByLabelText('Sign: Marco Ferrante')).toBeEnabled();
+  });
+
+  it('asks for the nearest relatives before the signature of a cremation', async () => {
+    await renderSummary(createUnsignedContent({ 'funeral.disposition': 'cremation' }));
+    expect(screen.queryByText('Sign now')).not.toBeOnTheScreen();
+
+    fireEvent.press(screen.getByLabelText('Nearest relative: Marco Ferrante'));
+
+    expect(screen.getByText('Sign now')).toBeOnTheScreen();
   });
 
   it('counts the ticked nearest relatives who have signed for a cremation', async () => {

@@ -17,20 +17,26 @@ import {
 } from '@/shared/model/serviceContent';
 import { getFieldStep } from '@/shared/model/steps';
 import { optionLabels } from '@/shared/text/optionLabels';
+import { formatNumericDate } from '@/shared/time/calendarDate';
 import { toWallTime } from '@/shared/time/zonedTime';
+import { formatPhone } from './formatPhone';
 
 export const formSteps = ['principal', 'deceased', 'death', 'funeral'] as const;
 export type FormStep = (typeof formSteps)[number];
 
 export interface ReviewEntry {
-  path: FieldPath;
   label: string;
   text: string;
+  isMono?: boolean;
+  /** A smaller line under the entry. */
+  detail?: string;
 }
 
 interface ReviewSection {
   /** The person's name, or the event's date and time. */
   headline: string;
+  /** The person's birth and age. */
+  subtitle?: string;
   /** Every other answer of the step, in form order. */
   entries: ReviewEntry[];
 }
@@ -43,52 +49,73 @@ interface ReviewContext {
   now: Date;
 }
 
-/** Matches the fields of a headline, and how a document was entered, which is not an answer. */
-const OMITTED_FIELD_PATTERN = /\.(firstName|lastName|dateTime|source)$/;
-
-function formatAge(content: ServiceContent, person: PersonRole, context: ReviewContext): string {
-  const { t, timeZone, now } = context;
-  const currentDate = toWallTime(now, timeZone).date;
-  const age = computePersonAge(
-    { evaluation: { content }, ruleSet: { timeZone }, currentDate },
-    person,
-  );
-  return age === null ? '' : t('common.age', { count: age });
-}
+/** Matches the fields that the headline, the subtitle or the document's entry combines. */
+const COMBINED_FIELD_PATTERN = /\.(firstName|lastName|dateTime|birthDate|birthPlace|idDoc)\b/;
 
 function formatAnswer(content: ServiceContent, path: FieldPath, context: ReviewContext): string {
-  const { language, formatters } = context;
   const value = String(getFieldValue(content, path));
-  if (path === 'principal.birthDate' || path === 'deceased.birthDate') {
-    const person = path === 'principal.birthDate' ? 'principal' : 'deceased';
-    return compact([formatters.formatLongDate(value), formatAge(content, person, context)]).join(
-      '\n',
-    );
-  }
-
   const kind = fieldKinds[path];
-  if (kind === 'date') return formatters.formatLongDate(value);
-  if (kind === 'dateTime') return formatters.formatDateTime(value);
+  if (kind === 'phone') return formatPhone(value);
+  if (kind === 'dateTime') return context.formatters.formatDateTime(value);
   const labelsByKind: Partial<Record<string, Record<string, string>>> = {
-    ...optionLabels[language],
+    ...optionLabels[context.language],
   };
   return labelsByKind[kind]?.[value] ?? value;
 }
 
 function buildEntry(content: ServiceContent, path: FieldPath, context: ReviewContext): ReviewEntry {
-  const { t } = context;
+  const label = context.t(`fields.${path}`);
+  const isMono = fieldKinds[path] === 'code' || fieldKinds[path] === 'phone';
   return path.endsWith('.hasNoTaxCode')
-    ? { path, label: t('fields.deceased.taxCode'), text: t(`fields.${path}`) }
-    : { path, label: t(`fields.${path}`), text: formatAnswer(content, path, context) };
+    ? { label: context.t('fields.deceased.taxCode'), text: label }
+    : { label, text: formatAnswer(content, path, context), isMono };
 }
 
-function formatHeadline(content: ServiceContent, step: FormStep, context: ReviewContext): string {
-  const { t, formatters } = context;
-  if (step === 'principal' || step === 'deceased')
-    return formatFullName(content[step]) || t('summary.noName');
-  const { dateTime } = content[step];
-  if (dateTime) return formatters.formatWeekdayDateTime(dateTime);
-  return t(step === 'death' ? 'summary.noDeathDate' : 'summary.noFuneralDate');
+/** Returns null when no detail of the document is entered. */
+function buildIdDocumentEntry(
+  { type, number, issuer, issueDate, expiryDate }: ServiceContent[PersonRole]['idDoc'],
+  { t, language }: ReviewContext,
+): ReviewEntry | null {
+  const dates = compact([
+    issueDate && t('summary.issuedOn', { date: formatNumericDate(issueDate) }),
+    expiryDate && t('summary.validUntil', { date: formatNumericDate(expiryDate) }),
+  ]).join(' · ');
+  const detail = compact([issuer, dates]).join('\n');
+  if (!type && !number && !detail) return null;
+  const label = type
+    ? optionLabels[language].idDocumentType[type]
+    : t('wizard.sections.idDocument');
+  return { label, text: number, isMono: true, detail };
+}
+
+function formatBirth(
+  content: ServiceContent,
+  person: PersonRole,
+  { t, formatters, timeZone, now }: ReviewContext,
+): string {
+  const { birthDate, birthPlace } = content[person];
+  const currentDate = toWallTime(now, timeZone).date;
+  const age = computePersonAge(
+    { evaluation: { content }, ruleSet: { timeZone }, currentDate },
+    person,
+  );
+  const details = compact([
+    birthPlace && t('summary.birthPlace', { place: birthPlace }),
+    birthDate && t('summary.birthDate', { date: formatters.formatLongDate(birthDate) }),
+  ]).join(' ');
+  return compact([
+    details && t('summary.birth', { details }),
+    age !== null && t('common.age', { count: age }),
+  ]).join(' · ');
+}
+
+function listAnsweredFields(content: ServiceContent, step: FormStep): FieldPath[] {
+  return fieldPaths.filter(
+    (path) =>
+      getFieldStep(path) === step &&
+      !COMBINED_FIELD_PATTERN.test(path) &&
+      isFieldAnswered(content, path),
+  );
 }
 
 export function buildReviewSection(
@@ -96,9 +123,20 @@ export function buildReviewSection(
   step: FormStep,
   context: ReviewContext,
 ): ReviewSection {
-  const entries = fieldPaths
-    .filter((path) => getFieldStep(path) === step && !OMITTED_FIELD_PATTERN.test(path))
-    .filter((path) => isFieldAnswered(content, path))
-    .map((path) => buildEntry(content, path, context));
-  return { headline: formatHeadline(content, step, context), entries };
+  const { t, formatters } = context;
+  const entries = listAnsweredFields(content, step).map((path) =>
+    buildEntry(content, path, context),
+  );
+  if (step === 'principal' || step === 'deceased') {
+    return {
+      headline: formatFullName(content[step]) || t('summary.noName'),
+      subtitle: formatBirth(content, step, context),
+      entries: compact([...entries, buildIdDocumentEntry(content[step].idDoc, context)]),
+    };
+  }
+  const { dateTime } = content[step];
+  const headline = dateTime
+    ? formatters.formatWeekdayDateTime(dateTime)
+    : t(step === 'death' ? 'summary.noDeathDate' : 'summary.noFuneralDate');
+  return { headline, entries };
 }

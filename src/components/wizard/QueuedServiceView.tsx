@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { NextStepLine } from '@/components/queue/NextStepLine';
 import { QueueCardFooter } from '@/components/queue/QueueCardFooter';
@@ -12,7 +11,6 @@ import { TopBar } from '@/components/TopBar';
 import { normalizeDraft } from '@/intake/draft/normalizeDraft';
 import { useRuleSet, useUserRuntime } from '@/startup/runtimeHooks';
 import type { ServiceWithDraft } from '@/stores/draft/createDraftStore';
-import { spacing } from '@/theme';
 import { leaveWizard } from './frame/leaveWizard';
 
 /** A service that is `to_send` or `sending`. Send has fixed its content. */
@@ -31,7 +29,7 @@ export function QueuedServiceView({ service }: { service: ServiceWithDraft }): R
       <ScreenScrollView>
         <ScreenTitle eyebrow={t('wizard.readOnly')} title={t('steps.summary')} />
         <Card>
-          <NextStepLine localId={service.localId} variant="long" style={styles.nextStep} />
+          <NextStepLine localId={service.localId} />
           <QueueCardFooter service={service} />
         </Card>
         <ServiceReview
@@ -43,5 +41,3 @@ export function QueuedServiceView({ service }: { service: ServiceWithDraft }): R
     </>
   );
 }
-
-const styles = StyleSheet.create({ nextStep: { padding: spacing.lg } });

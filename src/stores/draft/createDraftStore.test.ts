@@ -94,6 +94,13 @@ describe('editing', () => {
     );
   });
 
+  it('opens the missing answer for a signature whose statement has a blank', async () => {
+    const store = await harness.openNewDraft(toDraft(createSignedContent()));
+    store.actions.setFields({ 'deceased.lastName': '' });
+    store.actions.openField('signatures.principal');
+    expect(store.getState().requestedField).toBe('deceased.lastName');
+  });
+
   it('accepts a time of death once the clock has passed it', async () => {
     const oneMinuteAhead = new Date(FIXTURE_NOW.getTime() + 60_000).toISOString();
     const store = await harness.openNewDraft(

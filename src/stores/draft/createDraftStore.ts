@@ -12,6 +12,7 @@ import {
   upsertFamilyMember,
   upsertSignature,
 } from '@/intake/editing/draftEdits';
+import { findStatementError } from '@/intake/form/draftIssues';
 import { getMessageStep, listStepsPassed } from '@/intake/form/stepProgress';
 import type { Procedure } from '@/shared/model/serviceContent';
 import type { DraftFields, ServiceDraft } from '@/shared/model/serviceDraft';
@@ -107,7 +108,11 @@ export function createDraftStore(
   }
 
   function openField(field: string): void {
-    const step = getMessageStep(store.getState().evaluation.content, field);
+    const { content, issues } = store.getState().evaluation;
+    const statementError = field.startsWith('signatures.') && findStatementError(issues);
+    if (statementError) return openField(statementError.field);
+
+    const step = getMessageStep(content, field);
     goToStep(step);
     store.setState(({ visitedSteps }) => ({
       requestedField: field,

@@ -52,7 +52,10 @@ export interface DraftActions {
   /** Returns null for an image that only the office holds. */
   readMedia: (mediaId: string) => Promise<Uint8Array | null>;
   goToStep: (step: WizardStep) => void;
-  /** Goes to the step of `field`, which then scrolls into view and takes the focus. */
+  /**
+   * Goes to the step of `field`, which then scrolls into view and takes the focus. For a signature
+   * whose statement has a blank, it opens the missing answer instead.
+   */
   openField: (field: string) => void;
   clearRequestedField: () => void;
   /** Checks the draft again, at the current time and against `ruleSet`. */

@@ -4,6 +4,7 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { SelectField } from '@/components/SelectField';
 import { useLanguage } from '@/i18n/useLanguage';
 import { fieldKinds, type FieldPathOfKind, type FieldValue } from '@/shared/model/fields';
+import type { Relationship } from '@/shared/model/options';
 import { type OptionGroup, optionLabels } from '@/shared/text/optionLabels';
 import { useLayout } from '@/theme';
 import { ClearButton } from './ClearButton';
@@ -16,9 +17,11 @@ import { useLatch } from './useLatch';
 type ChoicePath = FieldPathOfKind<OptionGroup>;
 type ChoiceValue = NonNullable<FieldValue<ChoicePath>>;
 
+export const usualRelationships: Relationship[] = ['spouse', 'child', 'sibling', 'grandchild'];
+
 /** The groups whose options do not fit in segments, each with its most frequent answers. */
 const usualChoices: Partial<Record<OptionGroup, ChoiceValue[]>> = {
-  relationship: ['spouse', 'child', 'sibling', 'grandchild'],
+  relationship: usualRelationships,
   maritalStatus: ['widowed', 'married', 'never_married'],
   burialType: ['earth', 'wall_niche', 'family_tomb'],
   ashesDestination: ['niche', 'family_custody', 'undecided'],

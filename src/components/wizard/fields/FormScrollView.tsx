@@ -1,18 +1,21 @@
 import { type ReactNode, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { fieldPaths } from '@/shared/model/fields';
-import { spacing } from '@/theme';
+import { durationsMs, spacing } from '@/theme';
 import { type Form, FormContext, type InputRef } from './formContext';
 
 /** Leaves the section label or the previous field in view, above a field that is scrolled to. */
 const SCROLL_TOP_MARGIN = 96;
 /** Room under the focused input for its message and one row of suggestions. */
 const KEYBOARD_CLEARANCE = 104;
+/** Reanimated skips it under Reduce Motion. */
+const enteringAnimation = FadeIn.duration(durationsMs.long);
 
 interface FormScrollViewProps {
-  /** The height of whatever rides on top of the keyboard. */
+  /** The height of the footer while it is attached to the keyboard. */
   keyboardAccessoryHeight: number;
   children: ReactNode;
 }
@@ -56,9 +59,9 @@ export function FormScrollView({
       ref={scrollViewRef}
       bottomOffset={keyboardAccessoryHeight + KEYBOARD_CLEARANCE}
     >
-      <View ref={contentRef} style={styles.content}>
+      <Animated.View ref={contentRef} entering={enteringAnimation} style={styles.content}>
         <FormContext value={form}>{children}</FormContext>
-      </View>
+      </Animated.View>
     </ScreenScrollView>
   );
 }

@@ -33,6 +33,7 @@ export function SuggestionChips<Value extends string>({
         <Chip
           key={suggestion}
           label={formatLabel(suggestion, index)}
+          accessibilityHint={fieldLabel}
           selected={suggestion === value}
           onPress={() => {
             onChoose(suggestion);

@@ -1,9 +1,10 @@
 import { type ComponentType, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ConflictBanner } from '@/components/conflict/ConflictBanner';
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SummaryStep } from '@/components/summary/SummaryStep';
 import { type WizardStep, wizardSteps } from '@/shared/model/steps';
@@ -30,6 +31,12 @@ const stepComponents: Record<WizardStep, ComponentType> = {
   summary: SummaryStep,
 };
 
+/** Restarts on a step change, and when the pad or a sheet closes and uncovers Send. */
+function StepTapGuard(): ReactNode {
+  const location = useDraft(({ step, requestedField }) => `${step} ${requestedField}`);
+  return <DoubleTapGuard key={location} />;
+}
+
 /** The current step and its footer. The title scrolls with the form, to make room for the keyboard. */
 export function StepForm(): ReactNode {
   const { t } = useTranslation();
@@ -42,7 +49,7 @@ export function StepForm(): ReactNode {
   const Step = stepComponents[step];
 
   return (
-    <>
+    <View style={styles.form}>
       <FormScrollView
         key={step}
         keyboardAccessoryHeight={isFooterSticky ? footerHeight - insets.bottom : 0}
@@ -65,6 +72,9 @@ export function StepForm(): ReactNode {
       >
         <WizardFooter />
       </KeyboardStickyView>
-    </>
+      <StepTapGuard />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ form: { flex: 1 } });

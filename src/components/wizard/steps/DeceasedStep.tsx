@@ -28,7 +28,7 @@ export function DeceasedStep(): ReactNode {
         </View>
       </FieldRow>
       <PhotoCard />
-      <OfficeMessages field="photo" />
+      <OfficeMessages includesField={(field) => field === 'photo'} />
       <FieldRow>
         <TextInputField path="deceased.firstName" size="medium" />
         <TextInputField path="deceased.lastName" size="medium" />

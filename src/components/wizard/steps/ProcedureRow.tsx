@@ -9,12 +9,15 @@ import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { useLanguage } from '@/i18n/useLanguage';
 import { getProcedureLabel } from '@/intake/form/checklist';
+import { isFieldWithin } from '@/intake/form/isFieldWithin';
 import { MAX_NOTE_LENGTH } from '@/shared/model/limits';
 import { procedureStateSchema } from '@/shared/model/options';
 import { optionLabels } from '@/shared/text/optionLabels';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme';
 import { useDraft, useDraftActions } from '../draftContext';
 import { privateInputProps } from '../fields/inputPresets';
+import { OfficeMessages } from '../fields/OfficeMessages';
+import { useFieldRequest } from '../fields/useFieldRequest';
 
 export function ProcedureRow({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +33,10 @@ export function ProcedureRow({ code }: { code: string }): ReactNode {
     ({ draft }) => draft.procedures.find((item) => item.code === code)?.note ?? '',
   );
   const [isNoteVisible, setIsNoteVisible] = useState(note !== '');
+  const field = `procedures.${code}`;
+  const rowRef = useFieldRequest(
+    useDraft(({ requestedField }) => isFieldWithin(requestedField ?? '', field)),
+  );
   if (!procedure) return null;
 
   const label = getProcedureLabel(procedure, ruleSet, language);
@@ -39,7 +46,7 @@ export function ProcedureRow({ code }: { code: string }): ReactNode {
   }));
 
   return (
-    <View style={styles.row}>
+    <View ref={rowRef} style={styles.row}>
       <View style={styles.columns}>
         <View style={styles.heading}>
           <AppText
@@ -69,6 +76,7 @@ export function ProcedureRow({ code }: { code: string }): ReactNode {
           />
         </View>
       </View>
+      <OfficeMessages includesField={(errorField) => isFieldWithin(errorField, field)} />
       {isNoteVisible && (
         <TextField
           {...privateInputProps}

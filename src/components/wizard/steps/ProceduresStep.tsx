@@ -12,6 +12,8 @@ import {
   getProcedureGroup,
   isProcedureRelevant,
 } from '@/intake/form/checklist';
+import { isFieldWithin } from '@/intake/form/isFieldWithin';
+import type { DraftState } from '@/stores/draft/draftState';
 import { useDraft, useDraftStore } from '../draftContext';
 import { OfficeMessages } from '../fields/OfficeMessages';
 import { ProcedureRow } from './ProcedureRow';
@@ -60,24 +62,40 @@ function ProcedureGroupCard({ group, excludedCodes }: ProcedureGroupCardProps): 
   return <ProcedureCard title={t(`wizard.procedures.groups.${group}`)} codes={codes} />;
 }
 
+/** The office's messages about the whole checklist, or about a procedure that has no row. */
+function ChecklistMessages(): ReactNode {
+  const procedures = useDraft((state) => state.evaluation.content.procedures);
+  const hasRow = (field: string): boolean =>
+    procedures.some(({ code }) => isFieldWithin(field, `procedures.${code}`));
+  return (
+    <OfficeMessages
+      includesField={(field) => isFieldWithin(field, 'procedures') && !hasRow(field)}
+    />
+  );
+}
+
+function listIrrelevantCodes({ evaluation, officeErrors }: DraftState): string[] {
+  return evaluation.content.procedures
+    .filter((procedure) => !isProcedureRelevant(procedure))
+    .map(({ code }) => code)
+    .filter(
+      (code) => !officeErrors.some(({ field }) => isFieldWithin(field, `procedures.${code}`)),
+    );
+}
+
 export function ProceduresStep(): ReactNode {
   const { t } = useTranslation();
   const store = useDraftStore();
   const [isExpanded, setIsExpanded] = useState(false);
-  // Decided on arrival, so that no row vanishes while the user is editing it.
-  const [irrelevantCodes] = useState(() => {
-    const { procedures } = store.getState().evaluation.content;
-    return procedures
-      .filter((procedure) => !isProcedureRelevant(procedure))
-      .map(({ code }) => code);
-  });
+  // Computed once, so that no row is removed while the user is editing it.
+  const [irrelevantCodes] = useState(() => listIrrelevantCodes(store.getState()));
 
   return (
     <>
       <AppText variant="caption" color="textMuted">
         {t('wizard.procedures.explanation')}
       </AppText>
-      <OfficeMessages field="procedures" />
+      <ChecklistMessages />
       {checklistGroups.map((group) => (
         <ProcedureGroupCard key={group} group={group} excludedCodes={irrelevantCodes} />
       ))}
