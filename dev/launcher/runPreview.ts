@@ -73,6 +73,7 @@ export async function runPreview(options: PreviewOptions): Promise<void> {
     }
   }
   await Promise.all([once(preview, 'exit'), printInstructionsWhenReady()]);
-  if (preview.exitCode && !preview.killed)
+  if (preview.exitCode && !preview.killed) {
     throw new Error(`The preview failed: exitCode=${preview.exitCode}`);
+  }
 }

@@ -46,5 +46,7 @@ export async function storeAccessLog(
   now: Date,
 ): Promise<void> {
   if (entries.length === 0) return;
-  await insertDeviceEntries(database, { entriesJson: JSON.stringify(entries), userId, now });
+  // A `Date` drops the excess decimals that the schema allows and PostgreSQL refuses.
+  const rows = entries.map((entry) => ({ ...entry, occurredAt: new Date(entry.occurredAt) }));
+  await insertDeviceEntries(database, { entriesJson: JSON.stringify(rows), userId, now });
 }

@@ -27,12 +27,8 @@ const selectSessionUser = prepareQuery(
       .where('sessions.id', '=', sessionId),
 );
 
-export async function findSessionUser(
-  database: Database,
-  sessionId: string,
-): Promise<User | undefined> {
-  const [user] = await selectSessionUser(database, { sessionId });
-  return user;
+export function findSessionUser(database: Database, sessionId: string): Promise<User | undefined> {
+  return selectSessionUser(database, { sessionId });
 }
 
 async function buildSessionResponse(

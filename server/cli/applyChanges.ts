@@ -35,8 +35,9 @@ function applyChange(content: ServiceContent, { name, text }: Change, timeZone: 
     return;
   }
   const procedure = content.procedures.find(({ code }) => name === `procedures.${code}`);
-  if (!procedure)
+  if (!procedure) {
     throw new InvalidInputError(`Unknown field: field=${name}. "service show" lists the fields`);
+  }
   Object.assign(procedure, {
     state: parseOption(name, 'procedureState', text),
     isStateSetByUser: true,

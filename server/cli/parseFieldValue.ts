@@ -52,7 +52,8 @@ export function parseFieldValue(
   timeZone: string,
 ): string | boolean | null {
   const { value, error } = parseField(path, toFormInput(path, text), timeZone);
-  if (error)
+  if (error) {
     throw new InvalidInputError(`Invalid ${path}="${text}". ${formatIssueMessage(error, 'en')}`);
+  }
   return value;
 }

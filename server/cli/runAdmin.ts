@@ -54,8 +54,9 @@ export async function runAdmin(
     return exitCodes.success;
   } catch (error) {
     // Commander has already printed its help or its message.
-    if (error instanceof CommanderError)
+    if (error instanceof CommanderError) {
       return error.exitCode === 0 ? exitCodes.success : exitCodes.invalidInput;
+    }
     writeLines(adminProcess.stderr, (error as Error).message.split('\n'));
     return error instanceof InvalidInputError ? exitCodes.invalidInput : exitCodes.failure;
   }

@@ -19,16 +19,16 @@ export class StatementNamingClient extends Client {
 }
 
 /**
- * Returns a function that runs a query which is built once, and planned once for each connection.
- * It suits only a query whose best plan does not depend on `values`, which excludes lists and
- * searches. Every call must pass the same keys.
+ * Returns a function that runs the query and resolves to its first row. The query is built once,
+ * and planned once for each connection, so its best plan must not depend on `values`, as that of a
+ * list or a search does. Every call must pass the same keys.
  */
 export function prepareQuery<Values extends object, Row>(
   buildQuery: (
     database: Kysely<Tables>,
     placeholders: Placeholders<Values>,
   ) => Pick<RawBuilder<Row>, 'compile'>,
-): (database: Kysely<Tables>, values: Values) => Promise<Row[]> {
+): (database: Kysely<Tables>, values: Values) => Promise<Row | undefined> {
   let query: CompiledQuery<Row> | undefined;
 
   function compileQuery(database: Kysely<Tables>, values: Values): CompiledQuery<Row> {
@@ -46,6 +46,6 @@ export function prepareQuery<Values extends object, Row>(
       parameter instanceof Placeholder ? values[parameter.name as keyof Values] : parameter,
     );
     const { rows } = await database.executeQuery<Row>({ ...query, parameters });
-    return rows;
+    return rows[0];
   };
 }

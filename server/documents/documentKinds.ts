@@ -22,6 +22,7 @@ export function listDocumentKinds({ funeral }: ServiceContent): DocumentKind[] {
 }
 
 export function assertDocumentApplies(content: ServiceContent, kind: DocumentKind): void {
-  if (!listDocumentKinds(content).includes(kind))
+  if (!listDocumentKinds(content).includes(kind)) {
     throw new HttpError('not_found', { detail: 'kind' });
+  }
 }

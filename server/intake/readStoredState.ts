@@ -1,3 +1,4 @@
+import { invariant } from 'es-toolkit/util';
 import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import type { Receipt } from '@/shared/contract/services';
@@ -99,7 +100,7 @@ export async function readStoredState(
   transaction: Database,
   { user, submissionId, localId, homeId, remoteId, content }: ReceivedSubmission,
 ): Promise<StoredState> {
-  const [state] = await selectStoredState(transaction, {
+  const state = await selectStoredState(transaction, {
     ...getDeceasedIdentity(content),
     userId: user.id,
     submissionId,
@@ -108,5 +109,6 @@ export async function readStoredState(
     remoteId,
     imagesJson: JSON.stringify(listImages(content)),
   });
-  return state!;
+  invariant(state, 'selectStoredState returned no row');
+  return state;
 }

@@ -15,8 +15,9 @@ export function checkUpload(kind: MediaKind, bytes: Uint8Array, sha256: string):
     throw new HttpError('too_large', { detail: `body: at most ${maxBytes} bytes` });
   }
   // The hash comes before the format, so that damaged bytes get the answer that is retried.
-  if (computeSha256(bytes) !== sha256)
+  if (computeSha256(bytes) !== sha256) {
     throw new HttpError(HASH_MISMATCH_CODE, { detail: 'sha256' });
+  }
   const magicNumber = magicNumbers[kind];
   if (!magicNumber.equals(bytes.subarray(0, magicNumber.length))) {
     throw new HttpError('unsupported_type', { detail: `body: expected ${contentType}` });

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { invariant } from 'es-toolkit/util';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { listChangedFields } from '@/shared/model/changedFields';
 import { createEmptyContent } from '@/shared/model/emptyContent';
@@ -65,8 +66,9 @@ export async function insertService(
   const values = getNextVersionValues(emptyService, revision);
   const year = Number(toWallTime(revision.serverTime, timeZone).date.slice(0, 4));
   const authorId = revision.author.userId;
-  const [service] = await insertFirstVersion(transaction, { ...values, authorId, localId, year });
-  return toOfficeCopy(values, service!.reference);
+  const service = await insertFirstVersion(transaction, { ...values, authorId, localId, year });
+  invariant(service, 'insertFirstVersion returned no row');
+  return toOfficeCopy(values, service.reference);
 }
 
 /** Stores the version after `current`, which `transaction` has locked. */

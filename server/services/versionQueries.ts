@@ -69,7 +69,7 @@ function buildVersionWrites(
     );
 }
 
-/** Returns the home's next reference in `year`. A rollback returns it, so references have no gaps. */
+/** Returns the home's next reference in `year`. Unlike a sequence, the counter leaves no gaps. */
 export const insertFirstVersion = prepareQuery(
   (
     database,

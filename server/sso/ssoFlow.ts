@@ -11,8 +11,9 @@ type SsoResult = { code: string } | { error: 'unknown_user' | 'denied' | 'unavai
 
 function buildAppUrl({ redirectUri, state }: SsoRequest, result: SsoResult): string {
   const url = new URL(redirectUri);
-  for (const [name, value] of Object.entries({ ...result, state }))
+  for (const [name, value] of Object.entries({ ...result, state })) {
     url.searchParams.set(name, value);
+  }
   return url.href;
 }
 
@@ -56,8 +57,9 @@ export async function finishSso(
   const { state } = callbackQuery;
   const attempt = await verifyAttempt(context, state);
   if (!provider) return buildAppUrl(attempt, { error: 'unavailable' });
-  if (new Date(attempt.expiresAt) <= context.clock.now())
+  if (new Date(attempt.expiresAt) <= context.clock.now()) {
     return buildAppUrl(attempt, { error: 'denied' });
+  }
   try {
     const email = await fetchVerifiedEmail({ provider, tokenSecret, state }, callbackQuery);
     const user = email && (await findEnabledUser(context.database, email));

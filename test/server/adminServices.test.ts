@@ -2,11 +2,7 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { describe, expect } from 'vitest';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { getRuleSet } from '../../server/homes/ruleSets';
-import {
-  createSignedContent,
-  FIXTURE_NOW,
-  fixtureRuleSet,
-} from '../support/fixtures/serviceFixtures';
+import { createSignedContent, fixtureRuleSet } from '../support/fixtures/serviceFixtures';
 import { adminTest as test } from '../support/server/adminTest';
 import { createService } from '../support/server/serviceRequests';
 

@@ -58,6 +58,16 @@ describe('POST /access-log', () => {
     });
   });
 
+  test('accepts a time with more decimals than PostgreSQL reads', async ({ home }) => {
+    const occurredAt = `2027-01-08T03:00:00.${'1'.repeat(200)}Z`;
+
+    const response = await postAccessLog(home.operator, [
+      createAccessLogEntry(home.id, { occurredAt }),
+    ]);
+
+    expect(response.statusCode).toBe(200);
+  });
+
   test('stores each entry of overlapping batches once', async ({ server, home }) => {
     const [first, second] = [createAccessLogEntry(home.id), createAccessLogEntry(home.id)];
 

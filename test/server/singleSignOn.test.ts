@@ -79,8 +79,9 @@ async function signInAtProvider(email: string, instance = server) {
     const headers = { cookie: [...cookies.values()].join('; ') };
     const response = await fetch(url, { headers, redirect: 'manual' });
     expect(response.status, await response.text()).toBeLessThan(400);
-    for (const cookie of response.headers.getSetCookie())
+    for (const cookie of response.headers.getSetCookie()) {
       cookies.set(cookie.split('=')[0]!, cookie.split(';')[0]!);
+    }
     url = new URL(response.headers.get('location') ?? `?${new URLSearchParams({ email })}`, url);
   }
   return url.pathname + url.search;

@@ -31,8 +31,9 @@ async function runExport(
   options: ExportOptions,
 ): Promise<string[]> {
   const { from, to } = options;
-  if (from && to && from > to)
+  if (from && to && from > to) {
     throw new InvalidInputError(`--from must not be after --to: from=${from}, to=${to}`);
+  }
   const home = await getHome(context, options.home);
   const { timeZone } = home.ruleSet;
   const service = options.service ? await getService(context, home, options.service) : undefined;

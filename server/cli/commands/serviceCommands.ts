@@ -84,8 +84,9 @@ async function runAssign(
   const userIds: string[] = [];
   for (const email of emails) {
     const user = await findEnabledUser(context.database, email);
-    if (!user?.homeIds.includes(home.id))
+    if (!user?.homeIds.includes(home.id)) {
       throw new InvalidInputError(`Not an enabled user of ${home.name}: email=${email}`);
+    }
     userIds.push(user.id);
   }
   await assignService(context.database, service.remoteId, userIds, context.clock.now());
@@ -125,8 +126,9 @@ async function runLink(
   const publicUrl = loadPublicUrl(context.env);
   const copy = await getService(context, await getHome(context, options.home), reference);
   const kinds = listDocumentKinds(copy.content);
-  if (!kinds.includes(kind))
+  if (!kinds.includes(kind)) {
     throw new InvalidInputError(`${copy.reference} has no ${kind}. It has: ${kinds.join(', ')}`);
+  }
   const { path } = await createDocumentLink(
     context.database,
     { copy, kind, sessionId: null },
