@@ -8,5 +8,8 @@ export const camera = {
     title: "The camera didn't start",
     message: 'Another app may be using it. Close that app and try again. Nothing was lost.',
   },
-  captureFailed: { title: "That photo didn't work", message: 'Nothing was kept. Take it again.' },
+  captureFailed: {
+    title: "The photo couldn't be taken",
+    message: 'Nothing was kept. Take it again.',
+  },
 };

@@ -5,7 +5,6 @@ export const common = {
   back: 'Back',
   next: 'Next',
   done: 'Done',
-  save: 'Save',
   edit: 'Edit',
   delete: 'Delete',
   remove: 'Remove',

@@ -23,14 +23,14 @@ export const conflict = {
   choicesLeft_other: '{{count}} choices left',
   reapplyHint: 'You can review the result before you send it.',
   reapply: 'Re-apply my changes',
-  notSaved: 'Not saved. Nothing was lost: free some space on this device and try again.',
+  notSaved: 'Not saved. Nothing was lost. Free some space on this device and try again.',
   unavailable: {
     offline: {
       title: '$t(common.availableOnceOnline)',
       message: "The office's version needs a connection. Your changes are safe on this device.",
     },
     gone: {
-      title: 'No longer available',
+      title: 'Service no longer available',
       message: 'This service is no longer assigned to you. Your changes are safe: ask the office.',
     },
     otherEdit: {
@@ -39,10 +39,10 @@ export const conflict = {
     },
     resolved: {
       title: 'Nothing to re-apply',
-      message: 'This service has no changes waiting to be merged.',
+      message: 'This service has no changes waiting to be re-applied.',
     },
     failed: {
-      title: "Couldn't load the changes",
+      title: "The changes couldn't be loaded",
       message: 'Nothing was lost. Your changes are still on this device.',
     },
   },

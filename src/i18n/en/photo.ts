@@ -8,7 +8,7 @@ export const photo = {
   chooseFromGallery: 'Choose from gallery',
   cameraTitle: 'Photograph a portrait',
   cameraHint:
-    'Lay the picture flat and fill the view with it. Tilt it a little if the glass reflects.',
+    'Lay the picture flat, with all of it in view. Tilt it a little if the glass reflects.',
   permissionReason:
     'Cipresso needs the camera to photograph a portrait. The photo goes only to the office.',
   viewHint: 'Shows the photo at full size',
@@ -34,7 +34,7 @@ export const photo = {
     draft_not_saved: {
       title: "Your latest changes aren't saved",
       message:
-        'Opening the gallery now could lose them. Free up some storage on this device and try again.',
+        'Opening the gallery now could lose them. Free some space on this device and try again.',
     },
   },
 };

@@ -10,21 +10,20 @@ export const queue = {
   reference: 'Ref. {{reference}}',
   tooLarge:
     "This service is too large for the office's system. Remove the photo, or ask the office to raise its upload limit.",
+  formerHome: 'You no longer belong to its funeral home. Ask the office, or open it to delete it.',
   reopen: {
     label: 'Reopen',
     hint: 'Takes this service back to a draft',
     unavailable: 'Locked until confirmed',
     tooLateTitle: 'Already on its way',
     tooLateMessage: 'The office may have this service by now. You can edit it once it is sent.',
-    failedTitle: "Couldn't reopen",
-    failedMessage: 'Nothing was lost. Free some space on this device and try again.',
   },
   empty: {
     title: 'Nothing to send',
-    message: 'A finished service waits here until the office has it.',
+    message: 'A finished service waits here until the office receives it.',
   },
   loadFailed: {
-    title: "Couldn't read the queue",
+    title: "The queue couldn't be loaded",
     message: 'Nothing was lost. Your services are still on this device.',
   },
   nextStep: {

@@ -23,9 +23,9 @@ export const wizard = {
     action: 'Delete draft',
     title: 'Delete this draft?',
     message:
-      "Its details, photo and signatures will be removed from this device. This can't be undone.",
+      "Its details, photo and signatures will be deleted from this device. This can't be undone.",
     editMessage:
-      "Your changes will be removed from this device. The office's version stays as it is.",
+      "Your changes will be deleted from this device. The office's version stays as it is.",
     failedTitle: "The draft couldn't be deleted",
     failedMessage: 'It is still on this device. Free some space and try again.',
   },

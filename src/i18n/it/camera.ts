@@ -4,8 +4,8 @@ export const camera: typeof en = {
   takePhoto: 'Scatta foto',
   retake: 'Ripeti',
   torch: 'Torcia',
-  permissionTitle: 'Fotocamera non consentita',
-  allow: 'Consenti fotocamera',
+  permissionTitle: 'Accesso alla fotocamera disattivato',
+  allow: "Consenti l'accesso",
   startFailed: {
     title: 'La fotocamera non si è avviata',
     message: "Forse la sta usando un'altra app. Chiudila e riprova. Non è andato perso nulla.",

@@ -7,7 +7,6 @@ export const common: typeof en = {
   back: 'Indietro',
   next: 'Avanti',
   done: 'Fine',
-  save: 'Salva',
   edit: 'Modifica',
   delete: 'Elimina',
   remove: 'Rimuovi',
@@ -32,7 +31,7 @@ export const common: typeof en = {
     keepEditing: 'Continua a modificare',
   },
   timeAgo: {
-    justNow: 'adesso',
+    justNow: 'poco fa',
     minutes_one: '{{count}} minuto fa',
     minutes_other: '{{count}} minuti fa',
     hours_one: '{{count}} ora fa',

@@ -3,21 +3,22 @@ import type { conflict as en } from '../en/conflict';
 export const conflict: typeof en = {
   title: 'Modificato in ufficio',
   explanation:
-    "L'ufficio ha cambiato il servizio mentre lo modificavi. Le tue modifiche sono al sicuro.",
+    "L'ufficio ha modificato il servizio mentre ci lavoravi. Le tue modifiche sono al sicuro.",
   reload: 'Ricarica e riapplica',
   loading: "Caricamento della versione dell'ufficio",
-  introWithClashes_one: "Tu e l'ufficio avete cambiato lo stesso dato. Scegli il valore da tenere.",
+  introWithClashes_one:
+    "Tu e l'ufficio avete modificato lo stesso dato. Scegli il valore da mantenere.",
   introWithClashes_other:
-    "Tu e l'ufficio avete cambiato gli stessi {{count}} dati. Scegli i valori da tenere.",
+    "Tu e l'ufficio avete modificato gli stessi {{count}} dati. Scegli i valori da mantenere.",
   introWithoutClashes:
     "Le tue modifiche e quelle dell'ufficio non si sovrappongono, quindi restano tutte.",
   sections: { both: 'Da scegliere', office: "Modifiche dell'ufficio", local: 'Le tue modifiche' },
-  sides: { local: 'Il tuo', office: "Dell'ufficio" },
+  sides: { local: 'La tua versione', office: "Versione dell'ufficio" },
   values: {
     empty: 'Lasciato vuoto',
     photo: {
       local: 'La foto aggiunta su questo dispositivo',
-      office: "La foto che ha ora l'ufficio",
+      office: 'La foto conservata in ufficio',
     },
     yes: 'Sì',
     no: 'No',
@@ -28,9 +29,10 @@ export const conflict: typeof en = {
   properties: { name: 'Nome', note: 'Nota' },
   choicesLeft_one: 'Manca {{count}} scelta',
   choicesLeft_other: 'Mancano {{count}} scelte',
-  reapplyHint: 'Potrai controllare il risultato prima di inviarlo.',
+  reapplyHint: "Potrai controllare tutto prima dell'invio.",
   reapply: 'Riapplica le mie modifiche',
-  notSaved: 'Non salvato. Non è andato perso nulla: libera spazio sul dispositivo e riprova.',
+  notSaved:
+    'Salvataggio non riuscito. Non è andato perso nulla. Libera spazio sul dispositivo e riprova.',
   unavailable: {
     offline: {
       title: '$t(common.availableOnceOnline)',
@@ -38,7 +40,7 @@ export const conflict: typeof en = {
         "Per la versione dell'ufficio serve una connessione. Le tue modifiche sono al sicuro su questo dispositivo.",
     },
     gone: {
-      title: 'Non più disponibile',
+      title: 'Servizio non più disponibile',
       message:
         "Il servizio non è più assegnato a te. Le tue modifiche sono al sicuro: chiedi all'ufficio.",
     },
@@ -49,7 +51,7 @@ export const conflict: typeof en = {
     },
     resolved: {
       title: 'Niente da riapplicare',
-      message: 'Questo servizio non ha modifiche in attesa di essere unite.',
+      message: 'Questo servizio non ha modifiche in sospeso.',
     },
     failed: {
       title: 'Impossibile caricare le modifiche',

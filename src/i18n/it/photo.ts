@@ -10,19 +10,19 @@ export const photo: typeof en = {
   chooseFromGallery: 'Scegli dalla galleria',
   cameraTitle: 'Fotografa un ritratto',
   cameraHint:
-    'Appoggia la foto in piano e inquadrala per intero. Inclinala un poco se il vetro riflette.',
+    'Appoggia la foto in piano e inquadrala per intero. Inclinala leggermente se il vetro riflette.',
   permissionReason:
-    "Cipresso usa la fotocamera per fotografare un ritratto. La foto va solo all'ufficio.",
+    "Cipresso usa la fotocamera per fotografare un ritratto. La foto viene inviata solo all'ufficio.",
   viewHint: 'Mostra la foto a schermo intero',
   unavailable: 'La foto è conservata in ufficio e resta nel servizio.',
   removalTitle: 'Rimuovere la foto?',
   device: {
-    description: "Va all'ufficio con il servizio",
+    description: "Sarà inviata all'ufficio con il servizio",
     removalMessage: 'Sarà eliminata da questa bozza.',
   },
   office: {
     description: 'Conservata in ufficio',
-    removalMessage: 'Sarà rimossa in ufficio quando invii il servizio.',
+    removalMessage: 'Sarà rimossa in ufficio quando invierai il servizio.',
   },
   problems: {
     too_large: {

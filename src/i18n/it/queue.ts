@@ -11,20 +11,20 @@ export const queue: typeof en = {
   },
   reference: 'Rif. {{reference}}',
   tooLarge:
-    "Il servizio è troppo grande per il gestionale. Rimuovi la foto o chiedi all'ufficio di alzare il limite di caricamento.",
+    "Il servizio è troppo grande per il gestionale. Rimuovi la foto o chiedi all'ufficio di aumentare il limite di caricamento.",
+  formerHome:
+    "Non fai più parte dell'impresa di questa bozza. Chiedi all'ufficio, o aprila per eliminarla.",
   reopen: {
     label: 'Riapri',
     hint: 'Riporta il servizio in bozza',
     unavailable: 'In attesa di conferma',
-    tooLateTitle: 'Invio già partito',
+    tooLateTitle: 'Invio già in corso',
     tooLateMessage:
       "L'ufficio potrebbe aver già ricevuto il servizio. Potrai modificarlo appena risulta inviato.",
-    failedTitle: 'Impossibile riaprire',
-    failedMessage: 'Non è andato perso nulla. Libera spazio sul dispositivo e riprova.',
   },
   empty: {
     title: 'Niente da inviare',
-    message: "Un servizio completato resta qui finché non arriva all'ufficio.",
+    message: "Un servizio completato resta qui finché l'ufficio non lo riceve.",
   },
   loadFailed: {
     title: 'Impossibile leggere la coda',
@@ -36,7 +36,7 @@ export const queue: typeof en = {
       long: 'Nessuna connessione. È al sicuro su questo dispositivo e partirà appena torni online.',
     },
     waitForTurn: {
-      short: 'Invio a breve',
+      short: 'Partirà a breve',
       long: 'È al sicuro su questo dispositivo e partirà a breve.',
     },
     signIn: {
@@ -48,8 +48,8 @@ export const queue: typeof en = {
       long: '{{cause}} Non è andato perso nulla. Prossimo tentativo alle {{time}}.',
     },
     upload: {
-      short: 'Caricamento {{uploadNumber}} di {{uploadCount}}',
-      long: 'Caricamento {{uploadNumber}} di {{uploadCount}}. Puoi continuare a lavorare.',
+      short: 'Invio immagine {{uploadNumber}} di {{uploadCount}}',
+      long: 'Invio immagine {{uploadNumber}} di {{uploadCount}}. Puoi continuare a lavorare.',
     },
     waitForReceipt: {
       short: "In attesa dell'ufficio",
@@ -58,7 +58,7 @@ export const queue: typeof en = {
     correct: {
       short_one: '{{count}} dato da correggere',
       short_other: '{{count}} dati da correggere',
-      long_one: "L'ufficio chiede {{count}} correzione. Apportala e invia di nuovo.",
+      long_one: "L'ufficio chiede una correzione. Apportala e invia di nuovo.",
       long_other: "L'ufficio chiede {{count}} correzioni. Apportale e invia di nuovo.",
     },
     readMessage: {
@@ -72,7 +72,7 @@ export const queue: typeof en = {
   },
   failures: {
     network: "L'ufficio non è raggiungibile.",
-    server: "Il gestionale dell'ufficio non è disponibile.",
+    server: 'Il gestionale non è disponibile.',
     device: "Il dispositivo non è riuscito a salvare l'avanzamento.",
   },
 };

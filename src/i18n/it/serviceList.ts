@@ -6,13 +6,13 @@ export const serviceList: typeof en = {
   clearSearch: 'Cancella la ricerca',
   stepReached: '{{step}}, passo {{position}} di {{total}}',
   deleteLabel: 'Elimina la bozza: {{name}}',
-  deleteTitle: 'Eliminare la bozza “{{name}}”?',
+  deleteTitle: 'Eliminare la bozza «{{name}}»?',
   nothingOnDevice: 'Nessun risultato su questo dispositivo',
-  offlineMessage: "Sei offline. Gli altri servizi dell'ufficio compariranno quando torni online.",
+  offlineMessage: "Sei offline. Gli altri servizi dell'ufficio compariranno appena torni online.",
   unreachableMessage: "L'ufficio non è raggiungibile: alcuni servizi potrebbero mancare.",
   failed: {
     title: 'Impossibile caricare i servizi',
-    message: 'Nulla è andato perso. Sono ancora su questo dispositivo.',
+    message: 'Non è andato perso nulla. Sono ancora su questo dispositivo.',
   },
   empty: {
     all: {
@@ -29,11 +29,11 @@ export const serviceList: typeof en = {
     },
     to_send: {
       title: 'Niente da inviare',
-      message: "Un servizio completato attende qui finché l'ufficio non lo riceve.",
+      message: "Un servizio completato resta qui finché l'ufficio non lo riceve.",
     },
     to_correct: {
       title: 'Niente da correggere',
-      message: "Un servizio compare qui quando l'ufficio lo rimanda indietro.",
+      message: "Un servizio compare qui quando l'ufficio lo restituisce.",
     },
     sent: {
       title: 'Ancora nessun invio',

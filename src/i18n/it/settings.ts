@@ -4,7 +4,7 @@ export const settings: typeof en = {
   roles: { owner: 'Titolare', operator: 'Operatore' },
   funeralHome: 'Impresa funebre',
   thisDevice: 'Questo dispositivo',
-  lastSync: 'Sincronizzato',
+  lastSync: 'Aggiornato',
   notSynced: 'Non di recente',
   storage: 'Spazio occupato',
   unsent: 'Non inviati',
@@ -22,7 +22,7 @@ export const settings: typeof en = {
   topics: {
     storage: {
       title: 'Cifrati sul dispositivo',
-      text: "Bozze, foto e firme sono in un archivio cifrato. La chiave e l'accesso sono nella memoria protetta del dispositivo.",
+      text: 'Bozze, foto e firme sono in un archivio cifrato. La chiave e le credenziali sono nella memoria protetta del dispositivo.',
     },
     afterSending: {
       title: "Eliminati dopo l'invio",
@@ -56,16 +56,16 @@ export const settings: typeof en = {
     offlineMessage:
       'Sei offline: non potrai accedere né registrare un servizio finché non torni online.',
     guardTitle: 'Prima di uscire',
-    guardMessage_one: '1 servizio non è arrivato in ufficio. Per uscire, invialo o scartalo.',
+    guardMessage_one: 'Un servizio non è arrivato in ufficio. Per uscire, invialo o scartalo.',
     guardMessage_other:
       '{{count}} servizi non sono arrivati in ufficio. Per uscire, inviali o scartali.',
     allSent: 'È arrivato tutto in ufficio.',
     sendNow: 'Invia ora',
     stay: 'Non uscire',
     discard: 'Scarta ed esci',
-    discardTitle_one: 'Scartare 1 servizio?',
+    discardTitle_one: 'Scartare il servizio?',
     discardTitle_other: 'Scartare {{count}} servizi?',
     discardMessage:
-      "Dati, foto e firme saranno eliminati e non arriveranno in ufficio. L'operazione è definitiva.",
+      "Dati, foto e firme saranno eliminati e non arriveranno in ufficio. L'operazione non si può annullare.",
   },
 };

@@ -7,14 +7,14 @@ export const shell: typeof en = {
   continueDraft: 'Riprendi bozza',
   officeUnreachable: 'Ufficio non raggiungibile',
   expiryWarning: {
-    title_one: 'Collegati entro un giorno',
-    title_other: 'Collegati entro {{count}} giorni',
+    title_one: 'Connettiti entro un giorno',
+    title_other: 'Connettiti entro {{count}} giorni',
     message:
       'Dopo 14 giorni offline dovrai accedere di nuovo. I servizi non inviati restano al sicuro.',
   },
   clockWarning: {
-    title: "L'orologio del dispositivo è sbagliato",
-    message: 'Imposta data e ora automatiche, così le firme e gli impegni di oggi sono corretti.',
+    title: "L'ora del dispositivo non è corretta",
+    message: "Imposta data e ora automatiche, perché l'agenda e l'ora delle firme siano esatte.",
   },
   writeFailure: {
     title: 'Operazione non riuscita',
@@ -28,7 +28,7 @@ export const shell: typeof en = {
   },
   notFound: {
     title: 'Questa pagina non esiste',
-    message: 'Il link potrebbe essere vecchio o incompleto. Nulla è andato perso.',
+    message: 'Il link potrebbe essere vecchio o incompleto. Non è andato perso nulla.',
     action: 'Vai a Oggi',
   },
   notifications: {

@@ -10,14 +10,14 @@ export const signIn: typeof en = {
   showPassword: 'Mostra la password',
   hidePassword: 'Nascondi la password',
   submit: 'Accedi',
-  useSso: "Usa l'accesso unico",
+  useSso: "Usa l'accesso unico (SSO)",
   encryptionNote: 'I dati sul dispositivo sono cifrati',
   firstConnectionNeeded: 'Per il primo accesso serve una connessione',
   connectionNeeded: 'Per accedere di nuovo serve una connessione',
   chooseHome: "Scegli l'impresa funebre.",
   sessionEnded_zero: 'La sessione è scaduta. Accedi di nuovo per continuare.',
   sessionEnded_one:
-    'La sessione è scaduta. 1 servizio non inviato è al sicuro su questo dispositivo. Accedi di nuovo per continuare.',
+    'La sessione è scaduta. Un servizio non inviato è al sicuro su questo dispositivo. Accedi di nuovo per continuare.',
   sessionEnded_other:
     'La sessione è scaduta. {{count}} servizi non inviati sono al sicuro su questo dispositivo. Accedi di nuovo per continuare.',
   databaseFailures: {
@@ -33,13 +33,14 @@ export const signIn: typeof en = {
     title: 'Rimuovere i dati di {{name}}?',
     message_zero: 'Saranno eliminati da questo dispositivo. In ufficio non cambia nulla.',
     message_one:
-      "1 servizio non inviato sarà eliminato e non arriverà in ufficio. L'operazione è definitiva.",
+      "Un servizio non inviato sarà eliminato e non arriverà in ufficio. L'operazione non si può annullare.",
     message_other:
-      "{{count}} servizi non inviati saranno eliminati e non arriveranno in ufficio. L'operazione è definitiva.",
-    unreadable: "I servizi non inviati andranno registrati di nuovo. L'operazione è definitiva.",
+      "{{count}} servizi non inviati saranno eliminati e non arriveranno in ufficio. L'operazione non si può annullare.",
+    unreadable:
+      "I servizi non inviati andranno registrati di nuovo. L'operazione non si può annullare.",
   },
   failures: {
-    invalid_credentials: "L'email o la password non è corretta.",
+    invalid_credentials: 'Email o password non corrette.',
     rate_limited: 'Troppi tentativi. Attendi qualche minuto e riprova.',
     unreachable: "L'ufficio non è raggiungibile. Controlla la connessione e riprova.",
     no_home:
@@ -49,7 +50,8 @@ export const signIn: typeof en = {
     unreadable:
       'Libera spazio e riavvia il dispositivo. Se non basta, rimuovi i dati di questo account.',
     device_error: "Il dispositivo non ha potuto salvare l'accesso. Libera spazio e riprova.",
-    sso_unknown_user: "Nel gestionale non c'è un account con questa email. Chiedilo all'ufficio.",
+    sso_unknown_user:
+      "Nel gestionale non c'è un account con questa email. Chiedi all'ufficio di crearlo.",
     sso_denied: "L'accesso unico non è stato completato. Riprova.",
     sso_unavailable: "L'accesso unico non è disponibile. Usa email e password.",
   },

@@ -11,7 +11,7 @@ export const signature: typeof en = {
   backToSignature: 'Torna alla firma',
   otherLanguage: 'English',
   faceFamily: 'Ruota verso la famiglia',
-  turnBack: 'Ruota indietro',
+  turnBack: 'Ripristina il verso',
   discardTitle: 'Scartare questa firma?',
   discardMessage: 'Non è ancora stata confermata.',
   keepSigning: 'Continua a firmare',

@@ -1,7 +1,7 @@
 import type { today as en } from '../en/today';
 
 export const today: typeof en = {
-  updated: 'Aggiornato {{time}}, {{age}}',
+  updated: 'Aggiornato {{age}} ({{time}})',
   refresh: 'Aggiorna',
   types: { transfer: 'Trasferimento', funeral: 'Funerale' },
   empty: 'Nessun trasferimento o funerale nei prossimi 7 giorni.',
@@ -9,5 +9,5 @@ export const today: typeof en = {
   failed: "Impossibile caricare l'agenda",
   unavailableMessage:
     'Trasferimenti e funerali compariranno al prossimo aggiornamento. Puoi comunque registrare un servizio.',
-  uncoveredDays: 'Gli impegni dal giorno {{date}} compariranno al prossimo aggiornamento.',
+  uncoveredDays: "L'agenda dal giorno {{date}} comparirà al prossimo aggiornamento.",
 };

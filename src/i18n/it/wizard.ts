@@ -26,9 +26,9 @@ export const wizard: typeof en = {
     action: 'Elimina bozza',
     title: 'Eliminare questa bozza?',
     message:
-      "Dati, foto e firme saranno rimossi da questo dispositivo. L'operazione non si può annullare.",
+      "Dati, foto e firme saranno eliminati da questo dispositivo. L'operazione non si può annullare.",
     editMessage:
-      "Le tue modifiche saranno rimosse da questo dispositivo. La versione dell'ufficio resta com'è.",
+      "Le tue modifiche saranno eliminate da questo dispositivo. La versione dell'ufficio resta com'è.",
     failedTitle: 'Impossibile eliminare la bozza',
     failedMessage: 'È ancora su questo dispositivo. Libera spazio e riprova.',
   },
@@ -44,7 +44,7 @@ export const wizard: typeof en = {
     },
     failed: {
       title: 'Impossibile aprire il servizio',
-      message: 'Nulla è andato perso. Aprilo di nuovo da Servizi.',
+      message: 'Non è andato perso nulla. Aprilo di nuovo da Servizi.',
     },
     action: 'Vai a Servizi',
   },
@@ -77,7 +77,7 @@ export const wizard: typeof en = {
     filledFields: { sex: 'sesso', birthDate: 'data di nascita', birthPlace: 'luogo di nascita' },
     filledOne: 'Dal codice: {{last}}',
     filledSeveral: 'Dal codice: {{others}} e {{last}}',
-    chooseCentury: 'Due anni di nascita possibili: qual è?',
+    chooseCentury: 'Il codice ammette due anni di nascita. Qual è quello giusto?',
     birthDate: 'Il codice fiscale indica questa data di nascita.',
     birthPlace: 'Il codice fiscale indica {{place}}',
   },
