@@ -25,7 +25,6 @@ interface RowProps extends AccessibilityProps {
   trailing?: ReactNode;
   hasChevron?: boolean;
   onPress?: PressHandler;
-  onLongPress?: () => void;
 }
 
 /** A row of a `Card` or a `CardListItem`. */
@@ -43,7 +42,6 @@ export function Row({
   trailing,
   hasChevron = false,
   onPress,
-  onLongPress,
   ...accessibilityProps
 }: RowProps): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -82,7 +80,6 @@ export function Row({
   return onPress ? (
     <Touchable
       onPress={onPress}
-      onLongPress={onLongPress}
       unstable_pressDelay={PRESS_DELAY_MS}
       style={styles.row}
       {...accessibilityProps}
@@ -112,6 +109,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  // No `flexShrink`: Yoga ignores the basis of a sole flexible child that grows and shrinks.
+  texts: { flexGrow: 1, maxWidth: '100%', gap: 2 },
   value: { flexShrink: 1 },
 });

@@ -20,6 +20,13 @@ it('starts an Italian weekday with a capital', () => {
   expect(italian.formatWeekdayDate('2027-01-08')).toBe('Venerdì 8 gennaio');
 });
 
+it.each([
+  ['2027-01-09', 'Domani'],
+  ['2027-01-11', 'Lunedì'],
+])('names the day %s "%s"', (date, expected) => {
+  expect(italian.formatDayName(date, now)).toBe(expected);
+});
+
 it("formats an instant in the home's time zone", () => {
   expect(english.formatTime(now)).toBe('00:30');
   expect(english.formatDateTime(now)).toBe('8 January 2027, 00:30');

@@ -20,6 +20,8 @@ export interface Formatters {
   formatWeekdayDate(date: string): string;
   /** "Yesterday", "Today", "Tomorrow" or "Monday 11 January" */
   formatRelativeDay(date: string, now: Date): string;
+  /** "Yesterday", "Today", "Tomorrow" or "Monday" */
+  formatDayName(date: string, now: Date): string;
   /** "Yesterday", "Today", "Tomorrow" or "Mon 11" */
   formatShortDay(date: string, currentDate: string): string;
   /** "09:38" */
@@ -82,6 +84,9 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
     formatLongDate,
     formatWeekdayDate,
     formatRelativeDay,
+
+    formatDayName: (date, now) =>
+      findDayName(countDaysFromToday(date, now)) ?? upperFirst(formatDate(date, 'EEEE')),
 
     formatShortDay: (date, currentDate) =>
       findDayName(countDaysBetween(currentDate, date)) ?? upperFirst(formatDate(date, 'EEE d')),

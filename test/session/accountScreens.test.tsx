@@ -113,6 +113,12 @@ describe('a session that expires under an open wizard', () => {
     expect(await findButton(/^Continue draft, Rosetta Bellini/)).toBeVisible();
   });
 
+  test("fills in the account's email", async () => {
+    await expireWhileTyping();
+
+    expect(screen.getByLabelText('Email')).toHaveDisplayValue(operator.email);
+  });
+
   test("offers to remove the account's data after a confirmation", async () => {
     const { dependencies } = await expireWhileTyping();
 
@@ -195,6 +201,16 @@ describe('Settings', () => {
     pressButton('Sign out');
 
     expect(await findButton('Sign in')).toBeVisible();
+  });
+
+  test('opens a draft from the sign-out warning', async () => {
+    await renderApp({ initialUrl: '/settings', draft: { step: 'death' } });
+    await screen.findByText('1 service');
+    pressButton('Sign out');
+
+    fireEvent.press(await screen.findByText('Rosa Bellini'));
+
+    expect(await findHeading('Death')).toBeVisible();
   });
 
   test('sends from the sign-out warning', async () => {

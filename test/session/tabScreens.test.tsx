@@ -152,6 +152,29 @@ describe('Services', () => {
     },
   );
 
+  test('is still selected after a double tap on Back in Service Detail', async () => {
+    const app = await renderApp({ isOnline: false });
+    fireEvent.press(await screen.findByRole('tab', { name: 'Services' }));
+    fireEvent.press(await findButton(/^Aldo Marchetti, Office/));
+    const backButton = await findButton('Back');
+
+    await act(async () => [backButton, backButton].forEach((button) => fireEvent.press(button)));
+
+    expect(app.getPathname()).toBe('/services');
+  });
+
+  test('updates a status while another screen covers the list', async () => {
+    const app = await renderApp({ initialUrl, isOnline: false });
+    fireEvent.press(await findButton(/^Aldo Marchetti, Office/));
+    await findButton('Edit');
+
+    await seedQueuedService(app.getUserRuntime());
+
+    expect(
+      await screen.findByLabelText(/^Rosa Bellini, To send/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+
   test('narrows the list as the user types', async () => {
     await renderApp({ initialUrl, isOnline: false });
     await screen.findByText('Aldo Marchetti');

@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { ServiceImage } from '@/components/summary/ServiceImage';
+import type { MediaSource } from '@/components/summary/useMediaBytes';
 import { Touchable } from '@/components/Touchable';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Difference, MergeSide } from '@/intake/merge/difference';
@@ -13,13 +15,14 @@ import { formatDifferenceLabel, formatDifferenceValue } from './differenceText';
 interface ClashCardProps {
   clash: Difference;
   choice: MergeSide | undefined;
+  mediaSource: MediaSource;
   onChoose: (side: MergeSide) => void;
 }
 
 const sides: MergeSide[] = ['local', 'office'];
 const monoKinds: Difference['kind'][] = ['code', 'phone', 'date', 'dateTime'];
 
-export function ClashCard({ clash, choice, onChoose }: ClashCardProps): ReactNode {
+export function ClashCard({ clash, choice, mediaSource, onChoose }: ClashCardProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -50,6 +53,14 @@ export function ClashCard({ clash, choice, onChoose }: ClashCardProps): ReactNod
           </AppText>
           <AppText variant={monoKinds.includes(clash.kind) ? 'mono' : 'body'}>{value}</AppText>
         </View>
+        {clash.kind === 'photo' && (
+          <ServiceImage
+            kind="photo"
+            mediaId={String(clash[side])}
+            mediaSource={mediaSource}
+            label={value}
+          />
+        )}
       </Touchable>
     );
   }

@@ -27,5 +27,5 @@ export function ConflictPrompt({ onReload }: { onReload: () => void }): ReactNod
 
 const styles = StyleSheet.create({
   prompt: { gap: 2, padding: spacing.lg, paddingTop: spacing.md },
-  button: { marginTop: spacing.md },
+  button: { maxWidth: 400, marginTop: spacing.md },
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FooterBar } from '@/components/FooterBar';
@@ -21,7 +21,7 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
   const { service, draft, officeCopy } = conflict;
   const { t } = useTranslation();
   const language = useLanguage();
-  const { services } = useUserRuntime();
+  const { media, services } = useUserRuntime();
   const { crashReporter } = useDependencies();
   const ruleSet = useRuleSet(service.homeId);
   const [choices, setChoices] = useState<MergeChoices>({});
@@ -37,6 +37,8 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
     },
     choices,
   );
+  const { homeId, remoteId } = officeCopy;
+  const mediaSource = { homeId, remoteId, readMedia: media.readBytes };
   const clashes = differences.filter(({ changedBy }) => changedBy === 'both');
   const openClashCount = clashes.filter(({ field }) => !choices[field]).length;
 
@@ -53,17 +55,22 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
   const footerMessage = hasSaveFailed ? (
     <Notice tone="danger" message={t('conflict.notSaved')} />
   ) : (
-    <AppText aria-live="polite" variant="caption" color="textMuted" align="center">
-      {openClashCount > 0
-        ? t('conflict.choicesLeft', { count: openClashCount })
-        : t('conflict.reapplyHint')}
-    </AppText>
+    <View aria-live="polite" collapsable={false}>
+      <AppText variant="caption" color="textMuted" align="center">
+        {openClashCount > 0
+          ? t('conflict.choicesLeft', { count: openClashCount })
+          : t('conflict.reapplyHint')}
+      </AppText>
+    </View>
   );
 
   return (
     <>
       <ScreenScrollView>
-        <ScreenTitle eyebrow={officeCopy.reference} title={t('conflict.title')} />
+        <ScreenTitle
+          eyebrow={t('serviceDetail.reference', { reference: officeCopy.reference })}
+          title={t('conflict.title')}
+        />
         <AppText color="textMuted">
           {clashes.length > 0
             ? t('conflict.introWithClashes', { count: clashes.length })
@@ -74,6 +81,7 @@ export function ConflictReview({ conflict }: { conflict: Conflict }): ReactNode 
           <ClashCard
             key={clash.field}
             clash={clash}
+            mediaSource={mediaSource}
             choice={choices[clash.field]}
             onChoose={(side) => setChoices((current) => ({ ...current, [clash.field]: side }))}
           />

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { type ReactNode, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/EmptyState';
@@ -10,6 +9,7 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { StatusBadge } from '@/components/StatusBadge';
 import { TopBar } from '@/components/TopBar';
 import { useAsyncValue } from '@/components/useAsyncValue';
+import { useCloseScreen } from '@/components/useCloseScreen';
 import { useOnReconnect } from '@/components/useOnReconnect';
 import { type ConflictResult, loadConflict } from '@/intake/merge/loadConflict';
 import { useUserRuntime } from '@/startup/runtimeHooks';
@@ -27,6 +27,7 @@ const unavailableIcons: Record<Exclude<LoadResult['kind'], 'available'>, IconNam
 
 export function ConflictScreen({ localId }: { localId: string }): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const runtime = useUserRuntime();
   const { status, value, reload } = useAsyncValue(
     useCallback(() => loadConflict(localId, runtime), [localId, runtime]),
@@ -55,7 +56,7 @@ export function ConflictScreen({ localId }: { localId: string }): ReactNode {
 
   return (
     <ScreenFrame>
-      <TopBar title={service?.displayName} navigation="close" onNavigate={() => router.back()}>
+      <TopBar title={service?.displayName} navigation="close" onNavigate={closeScreen}>
         {service && <StatusBadge status={service.status} />}
       </TopBar>
       {renderContent()}

@@ -1,14 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '@/components/Card';
 import { ConflictPrompt } from '@/components/conflict/ConflictPrompt';
 import { Row } from '@/components/Row';
 import type { ServiceRecord } from '@/db/serviceRecord';
 import { formatFieldLocation } from '@/i18n/fieldLocation';
 import { SERVICE_FIELD } from '@/shared/model/validationError';
-import { spacing } from '@/theme';
 import { NextStepLine } from './NextStepLine';
 import { openWizard } from './openWizard';
 import { QueueCardFooter } from './QueueCardFooter';
@@ -34,14 +32,8 @@ export function QueueCard({ service }: { service: ServiceRecord }): ReactNode {
           onPress={() => openWizard(localId, error)}
         />
       ))}
-      {!hasConflict && !hasFieldErrors && (
-        <NextStepLine localId={localId} variant="long" style={styles.nextStep} />
-      )}
+      {!hasConflict && !hasFieldErrors && <NextStepLine localId={localId} />}
       <QueueCardFooter service={service} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  nextStep: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-});

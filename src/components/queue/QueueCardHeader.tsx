@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/Row';
 import { StatusBadge } from '@/components/StatusBadge';
 import type { ServiceRecord } from '@/db/serviceRecord';
-import { useCurrentHome, useRuleSet } from '@/startup/runtimeHooks';
+import { useRuleSet } from '@/startup/runtimeHooks';
 import { useNow } from '@/startup/useNow';
 import { formatNumericDate } from '@/shared/time/calendarDate';
 import { toWallTime } from '@/shared/time/zonedTime';
@@ -11,7 +11,7 @@ import { openWizard } from './openWizard';
 
 export function QueueCardHeader({ service }: { service: ServiceRecord }): ReactNode {
   const { t } = useTranslation();
-  const { timeZone } = useRuleSet(useCurrentHome().id);
+  const { timeZone } = useRuleSet(service.homeId);
   const today = toWallTime(useNow(), timeZone).date;
   const { date, time } = toWallTime(service.updatedAt, timeZone);
   const event = service.status === 'to_correct' ? 'returned' : 'queued';

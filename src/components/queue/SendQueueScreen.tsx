@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { partition } from 'es-toolkit/array';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
@@ -12,8 +13,9 @@ import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SectionLabel } from '@/components/SectionLabel';
 import type { ServiceRecord } from '@/db/serviceRecord';
-import { useUserRuntime } from '@/startup/runtimeHooks';
+import { useHomes, useUserRuntime } from '@/startup/runtimeHooks';
 import { spacing } from '@/theme';
+import { FormerHomeDraftCard } from './FormerHomeDraftCard';
 import { QueueCard } from './QueueCard';
 import { useSendQueue } from './useSendQueue';
 
@@ -27,7 +29,10 @@ function createSection(name: SectionName, services: ServiceRecord[]): QueueEntry
 function QueuedServiceList({ services }: { services: ServiceRecord[] }): ReactNode {
   const { t } = useTranslation();
   const { worker } = useUserRuntime();
-  const [returned, waiting] = partition(services, ({ status }) => status === 'to_correct');
+  const [waiting, blocked] = partition(
+    services,
+    ({ status }) => status === 'to_send' || status === 'sending',
+  );
 
   const retryButton = (
     <Button
@@ -38,20 +43,21 @@ function QueuedServiceList({ services }: { services: ServiceRecord[] }): ReactNo
       onPress={() => worker.run({ skipBackoff: true })}
     />
   );
-  const renderEntry = ({ item }: { item: QueueEntry }): ReactElement => (
-    <View style={styles.entry}>
-      {typeof item === 'string' ? (
-        <SectionLabel>{t(`queue.sections.${item}`)}</SectionLabel>
-      ) : (
-        <QueueCard service={item} />
-      )}
-    </View>
-  );
+
+  function renderEntry(entry: QueueEntry): ReactNode {
+    if (typeof entry === 'string')
+      return <SectionLabel>{t(`queue.sections.${entry}`)}</SectionLabel>;
+    return entry.status === 'draft' ? (
+      <FormerHomeDraftCard draft={entry} />
+    ) : (
+      <QueueCard service={entry} />
+    );
+  }
 
   return (
     <FlashList
-      data={[...createSection('needsYou', returned), ...createSection('waiting', waiting)]}
-      renderItem={renderEntry}
+      data={[...createSection('needsYou', blocked), ...createSection('waiting', waiting)]}
+      renderItem={({ item }) => <View style={styles.entry}>{renderEntry(item)}</View>}
       keyExtractor={(item) => (typeof item === 'string' ? item : item.localId)}
       getItemType={(item) => typeof item}
       ListHeaderComponent={<ScreenTitle title={t('queue.title')} action={retryButton} />}
@@ -91,7 +97,13 @@ function EmptyQueue(): ReactNode {
 }
 
 export function SendQueueScreen(): ReactNode {
-  const services = useSendQueue((state) => state.services);
+  const homeIds = useHomes().map(({ id }) => id);
+  const services = useSendQueue(
+    useShallow((state) => [
+      ...state.services,
+      ...state.drafts.filter(({ homeId }) => !homeIds.includes(homeId)),
+    ]),
+  );
   return (
     <ScreenFrame>
       {services.length > 0 ? <QueuedServiceList services={services} /> : <EmptyQueue />}

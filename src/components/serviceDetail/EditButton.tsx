@@ -5,15 +5,10 @@ import type { ServiceRecord } from '@/db/serviceRecord';
 import { createDraftFromContent } from '@/intake/draft/createDraft';
 import type { OfficeCopy } from '@/shared/contract/services';
 import { isTransitionAllowed } from '@/shared/model/status';
-import {
-  useCurrentHome,
-  useDependencies,
-  useRuleSet,
-  useUserRuntime,
-} from '@/startup/runtimeHooks';
+import { useCurrentHome, useRuleSet, useUserRuntime } from '@/startup/runtimeHooks';
 import { Button } from '../Button';
-import { useAlert } from '../dialog/useAlert';
 import { openWizard } from '../queue/openWizard';
+import { useFailureDialog } from '../shell/useFailureDialog';
 
 interface EditButtonProps {
   copy: OfficeCopy | null;
@@ -23,19 +18,13 @@ interface EditButtonProps {
 /** Resumes the unsent edit, which needs no office copy, or starts one from the copy. */
 export function EditButton({ copy, unsentEdit }: EditButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { crashReporter } = useDependencies();
   const { services } = useUserRuntime();
   const { timeZone } = useRuleSet(useCurrentHome().id);
-  const showAlert = useAlert();
+  const showFailure = useFailureDialog('startEdit');
 
   async function startEdit(officeCopy: OfficeCopy): Promise<void> {
-    try {
-      const draft = createDraftFromContent(officeCopy.content, timeZone);
-      openWizard(await services.startEdit(officeCopy, draft));
-    } catch (error) {
-      crashReporter.reportError(error, 'startEdit');
-      await showAlert(t('serviceDetail.editFailedTitle'), t('serviceDetail.failedMessage'));
-    }
+    const draft = createDraftFromContent(officeCopy.content, timeZone);
+    await services.startEdit(officeCopy, draft).then(openWizard, showFailure);
   }
 
   if (unsentEdit) {

@@ -18,7 +18,7 @@ interface OfficeCopyViewProps extends DetailHeaderProps {
 }
 
 /**
- * Starts with the funeral and the person to call, which staff on their way need first. It is
+ * Starts with the funeral, the person to call and the documents, which staff need most often. It is
  * memoised because the screen stays mounted under the wizard, where every autosave re-renders it.
  */
 export const OfficeCopyView = memo(function OfficeCopyView({
@@ -29,6 +29,7 @@ export const OfficeCopyView = memo(function OfficeCopyView({
   const { homeId, remoteId, version, content } = header.copy;
   const review = { content, ruleSet: useRuleSet(homeId), mediaSource: { homeId, remoteId } };
   const columnStyle = [styles.sections, isWide && styles.column];
+  const documents = <DocumentList key={version} homeId={homeId} remoteId={remoteId} />;
 
   return (
     <ScreenScrollView
@@ -42,14 +43,15 @@ export const OfficeCopyView = memo(function OfficeCopyView({
         <View style={columnStyle}>
           <StepReview step="funeral" {...review} />
           <StepReview step="principal" {...review} />
+          {!isWide && documents}
           <StepReview step="deceased" {...review} />
+          <StepReview step="death" {...review} />
         </View>
         <View style={columnStyle}>
-          <StepReview step="death" {...review} />
+          {isWide && documents}
           <ProceduresReview {...review} />
           <FamilyReview {...review} />
           <SignaturesReview {...review} />
-          <DocumentList key={version} homeId={homeId} remoteId={remoteId} />
         </View>
       </View>
     </ScreenScrollView>

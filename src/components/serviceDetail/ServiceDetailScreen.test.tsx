@@ -71,6 +71,20 @@ describe('online', () => {
     expect(await screen.findByText("The document couldn't be opened")).toBeOnTheScreen();
   });
 
+  it('loads the service on "Try again" after a storage failure', async () => {
+    const app = await renderApp();
+    await screen.findByText('Aldo Marchetti');
+    jest
+      .spyOn(app.getUserRuntime().officeCopies, 'open')
+      .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+    openService(addUncachedService(app));
+    await screen.findByText("The service couldn't be opened");
+
+    pressButton('Try again');
+
+    expect(await screen.findByText('BLLRSO31C54G778E')).toBeOnTheScreen();
+  });
+
   it('says so when the office no longer has the service', async () => {
     const app = await renderApp();
     const remoteId = addUncachedService(app);
@@ -126,7 +140,7 @@ describe('offline', () => {
 
     pressButton('Call Silvana Godina');
 
-    expect(await screen.findByText('Dial +393400000100 on a phone.')).toBeOnTheScreen();
+    expect(await screen.findByText('Dial +39 340 000 0100 on a phone.')).toBeOnTheScreen();
   });
 
   it('resumes the edit draft that "Edit" created', async () => {
@@ -151,6 +165,6 @@ describe('offline', () => {
     await app.setOnline(true);
 
     expect(await screen.findByText('Sent')).toBeOnTheScreen();
-    expect(await screen.findByText('0405550199')).toBeOnTheScreen();
+    expect(await screen.findByText('040 555 0199')).toBeOnTheScreen();
   });
 });

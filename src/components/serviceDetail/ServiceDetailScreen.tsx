@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { formatFullName } from '@/shared/model/serviceContent';
 import { ScreenFrame } from '../ScreenFrame';
 import { ScreenScrollView } from '../ScreenScrollView';
 import { TopBar } from '../TopBar';
+import { useCloseScreen } from '../useCloseScreen';
 import { EditButton } from './EditButton';
 import { OfficeCopyView } from './OfficeCopyView';
 import { UnavailableState } from './UnavailableState';
@@ -11,6 +11,7 @@ import { useOfficeCopy } from './useOfficeCopy';
 import { useServiceRecord } from './useServiceRecord';
 
 export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNode {
+  const closeScreen = useCloseScreen();
   const record = useServiceRecord(remoteId);
   const status = record?.status ?? 'office';
   const unsentEdit = status === 'sent' ? null : record;
@@ -22,11 +23,7 @@ export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNo
 
   return (
     <ScreenFrame edges={['top', 'left', 'right', 'bottom']}>
-      <TopBar
-        title={barTitle}
-        navigation="back"
-        onNavigate={() => router.canGoBack() && router.back()}
-      >
+      <TopBar title={barTitle} navigation="back" onNavigate={closeScreen}>
         <EditButton copy={available?.copy ?? null} unsentEdit={unsentEdit} />
       </TopBar>
       {available ? (

@@ -16,7 +16,7 @@ export function UnavailableState({
   const isOnline = useIsOnline();
   const retryAction = { label: t('common.retry'), onPress: reload };
 
-  if (status === 'loading') return <LoadingState />;
+  if (status === 'loading') return <LoadingState label={t('serviceDetail.loading')} />;
   if (value?.kind === 'offline') {
     return (
       <EmptyState

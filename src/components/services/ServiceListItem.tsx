@@ -6,11 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import type { ServiceListRow } from '@/db/serviceListRepository';
 import { wizardSteps } from '@/shared/model/steps';
 import { useUserRuntime } from '@/startup/runtimeHooks';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { AppText } from '../AppText';
 import { useConfirm } from '../dialog/useConfirm';
 import { IconButton } from '../IconButton';
-import { NextStepLine } from '../queue/NextStepLine';
 import { openWizard } from '../queue/openWizard';
 import { useNextStepText } from '../queue/useNextStepText';
 import { Row } from '../Row';
@@ -20,8 +19,6 @@ import { StatusBadge } from '../StatusBadge';
 interface ServiceListItemProps {
   row: ServiceListRow;
   updatedText: string;
-  /** A draft can always be deleted with a long press. */
-  hasDeleteButton: boolean;
 }
 
 function isHeldByOffice({ status }: ServiceListRow): boolean {
@@ -37,19 +34,15 @@ function describeStep(t: TFunction, row: ServiceListRow): string | null {
     : step;
 }
 
-export function ServiceListItem({
-  row,
-  updatedText,
-  hasDeleteButton,
-}: ServiceListItemProps): ReactNode {
+export function ServiceListItem({ row, updatedText }: ServiceListItemProps): ReactNode {
   const { t } = useTranslation();
   const { services, queueStore } = useUserRuntime();
+  const { isCompact, isWide } = useLayout();
   const confirm = useConfirm();
   const showFailure = useFailureDialog('deleteDraft');
   const nextStep = useNextStepText(row.id)?.short;
   const name = row.displayName || t('common.unnamedService');
   const details = [row.reference, describeStep(t, row), updatedText].filter(Boolean);
-  const isDraft = row.status === 'draft';
 
   function openService(): void {
     if (isHeldByOffice(row)) return router.navigate(`/service/${row.id}`);
@@ -74,26 +67,28 @@ export function ServiceListItem({
           strong
           title={name}
           subtitle={
-            <>
-              <AppText variant="caption" color="textMuted">
-                {details.join(' · ')}
-              </AppText>
-              <NextStepLine localId={row.id} variant="short" />
-            </>
+            <AppText variant="caption" color="textMuted">
+              {details.join(' · ')}
+              {nextStep && (
+                <>
+                  {isWide ? ' · ' : '\n'}
+                  <AppText variant="caption">{nextStep}</AppText>
+                </>
+              )}
+            </AppText>
           }
-          trailing={<StatusBadge status={row.status} />}
+          trailing={
+            <View style={isCompact && nextStep !== undefined && styles.badgeLine}>
+              <StatusBadge status={row.status} />
+            </View>
+          }
           accessibilityLabel={[name, t(`status.${row.status}`), ...details, nextStep]
             .filter(Boolean)
             .join(', ')}
           onPress={openService}
-          {...(isDraft && {
-            onLongPress: deleteDraft,
-            accessibilityActions: [{ name: 'delete', label: t('wizard.deleteDraft.action') }],
-            onAccessibilityAction: deleteDraft,
-          })}
         />
       </View>
-      {isDraft && hasDeleteButton && (
+      {row.status === 'draft' && (
         <IconButton
           icon="trash-outline"
           color="textMuted"
@@ -109,5 +104,6 @@ export function ServiceListItem({
 const styles = StyleSheet.create({
   item: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1 },
-  deleteButton: { marginLeft: -spacing.md, marginRight: spacing.xs },
+  badgeLine: { width: '100%', alignItems: 'flex-start' },
+  deleteButton: { marginLeft: -spacing.lg },
 });

@@ -61,11 +61,7 @@ export function ServicesScreen(): ReactNode {
         onEndReached={list.loadNextPage}
         renderItem={({ item: row, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === rows.length - 1}>
-            <ServiceListItem
-              row={row}
-              updatedText={formatRecentTime(row.updatedAt, now)}
-              hasDeleteButton={filter === 'draft'}
-            />
+            <ServiceListItem row={row} updatedText={formatRecentTime(row.updatedAt, now)} />
           </CardListItem>
         )}
         ListEmptyComponent={<ServiceListPlaceholder list={list} />}

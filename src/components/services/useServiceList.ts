@@ -8,8 +8,9 @@ import {
   useUserRuntime,
 } from '@/startup/runtimeHooks';
 import { createServiceListStore, type ServiceListState } from '@/stores/serviceListStore';
+import { useSendQueue } from '../queue/useSendQueue';
 
-/** Returns the current home's list. A change of home starts it afresh. */
+/** Returns the current home's list. A change of home resets its search and filter. */
 export function useServiceList(): ServiceListState {
   const { clock, crashReporter } = useDependencies();
   const { api, database, serviceList: repository } = useUserRuntime();
@@ -32,6 +33,12 @@ export function useServiceList(): ServiceListState {
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     }, [database, reloadRows]),
   );
+
+  // A status changes rarely, and must be current in the first frame after the wizard closes.
+  const unsentStatuses = useSendQueue(({ services, drafts }) =>
+    [...services, ...drafts].map(({ status }) => status).join(),
+  );
+  useEffect(() => void reloadRows(), [unsentStatuses, reloadRows]);
 
   useEffect(() => {
     if (isOnline) void refreshOffice();

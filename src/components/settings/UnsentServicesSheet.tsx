@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { useHomes, useIsOnline, useUserRuntime } from '@/startup/runtimeHooks';
+import { CurrentHomeContext, useHomes, useIsOnline, useUserRuntime } from '@/startup/runtimeHooks';
 import { spacing } from '@/theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { useConfirm } from '../dialog/useConfirm';
 import { Notice } from '../Notice';
+import { openWizard } from '../queue/openWizard';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { StatusBadge } from '../StatusBadge';
@@ -23,11 +24,18 @@ export function UnsentServicesSheet({ onSignOut, onClose }: UnsentServicesSheetP
   const { queueStore, worker } = useUserRuntime();
   const { services, drafts } = useStore(queueStore);
   const homes = useHomes();
+  // The wizard's route is unavailable until a home is selected.
+  const canOpenServices = use(CurrentHomeContext) !== null;
   const isOnline = useIsOnline();
   const confirm = useConfirm();
   const unsentServices = [...services, ...drafts];
   const count = unsentServices.length;
   const canSend = isOnline && services.some(({ status }) => status !== 'to_correct');
+
+  function openService(localId: string): void {
+    onClose();
+    openWizard(localId);
+  }
 
   async function discardAndSignOut(): Promise<void> {
     const isConfirmed = await confirm({
@@ -84,6 +92,8 @@ export function UnsentServicesSheet({ onSignOut, onClose }: UnsentServicesSheetP
                 title={displayName || t('common.unnamedService')}
                 subtitle={homes.length > 1 && homes.find(({ id }) => id === homeId)?.name}
                 trailing={<StatusBadge status={status} />}
+                hasChevron={canOpenServices}
+                onPress={canOpenServices ? () => openService(localId) : undefined}
               />
             ))}
           </Card>

@@ -16,12 +16,12 @@ const credentialInputProps = {
   maxLength: MAX_TEXT_LENGTH,
 } as const;
 
-export function SignInForm({ isFirstSignIn }: { isFirstSignIn: boolean }): ReactNode {
+export function SignInForm({ previousEmail }: { previousEmail?: string }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { pendingMethod, failure, signInWithPassword, signInWithSso } = useSignIn();
   const passwordRef = useRef<TextInput>(null);
-  const [email, setEmail] = useState('');
+  const [email, setEmail] = useState(previousEmail ?? '');
   const [password, setPassword] = useState('');
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
   const [isSubmitted, setIsSubmitted] = useState(false);
@@ -39,7 +39,7 @@ export function SignInForm({ isFirstSignIn }: { isFirstSignIn: boolean }): React
         <Notice
           tone="warning"
           icon="cloud-offline-outline"
-          title={t(isFirstSignIn ? 'signIn.firstConnectionNeeded' : 'signIn.connectionNeeded')}
+          title={t(previousEmail ? 'signIn.connectionNeeded' : 'signIn.firstConnectionNeeded')}
         />
       )}
       <TextField

@@ -17,7 +17,7 @@ export function SignInScreen(): ReactNode {
       {account.lockedAccounts.map((lockedAccount) => (
         <LockedAccountCard key={lockedAccount.userId} account={lockedAccount} />
       ))}
-      <SignInForm isFirstSignIn={account.lockedAccounts.length === 0} />
+      <SignInForm previousEmail={account.lockedAccounts[0]?.email} />
     </SignInFrame>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ScheduleItem } from '@/shared/contract/schedule';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Row } from '../Row';
@@ -12,13 +12,14 @@ const typeIcons = { transfer: 'car-outline', funeral: 'flower-outline' } as cons
 
 export function ScheduleRow({ item, time }: { item: ScheduleItem; time: string }): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const name = item.deceasedName || t('common.unnamedService');
   const details = [t(`today.types.${item.type}`), item.place].filter(Boolean);
 
   return (
     <Row
       strong
-      hasChevron
+      hasChevron={!isCompact}
       accessibilityLabel={[time, name, ...details].join(', ')}
       leading={
         <AppText variant="mono" maxFontSizeMultiplier={1.3}>

@@ -5,26 +5,23 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme';
 import { AppText } from '../AppText';
-import { Card } from '../Card';
 import { readableColumn } from '../readableColumn';
 import { ScreenFrame } from '../ScreenFrame';
 import { ScreenTitle } from '../ScreenTitle';
-import { SectionLabel } from '../SectionLabel';
 import { ContinueDraftBar } from '../shell/ContinueDraftBar';
 import { CurrentHomeLabel } from '../shell/CurrentHomeLabel';
 import { SessionWarnings } from '../shell/SessionWarnings';
 import { useRefreshControl } from '../shell/useRefreshControl';
 import { RefreshBanner } from './RefreshBanner';
+import { ScheduleDaySection } from './ScheduleDaySection';
 import { SchedulePlaceholder } from './SchedulePlaceholder';
-import { ScheduleRow } from './ScheduleRow';
 import { useSchedule } from './useSchedule';
 
 export function TodayScreen(): ReactNode {
   const { t } = useTranslation();
   const schedule = useSchedule();
-  const { days, now, today, timeZone, firstUncoveredDate } = schedule;
-  const { formatLongDate, formatRelativeDay, formatTime, formatWeekdayDate } =
-    useFormatters(timeZone);
+  const { days, today, timeZone, firstUncoveredDate } = schedule;
+  const { formatLongDate, formatWeekdayDate } = useFormatters(timeZone);
   const refreshControl = useRefreshControl(schedule.refreshSchedule);
 
   return (
@@ -43,16 +40,7 @@ export function TodayScreen(): ReactNode {
             <SessionWarnings />
           </View>
         }
-        renderItem={({ item: day }) => (
-          <View style={styles.day}>
-            <SectionLabel>{formatRelativeDay(day.date, now)}</SectionLabel>
-            <Card>
-              {day.items.map((item) => (
-                <ScheduleRow key={item.id} item={item} time={formatTime(item.dateTime)} />
-              ))}
-            </Card>
-          </View>
-        )}
+        renderItem={({ item }) => <ScheduleDaySection day={item} schedule={schedule} />}
         ListEmptyComponent={<SchedulePlaceholder schedule={schedule} />}
         ListFooterComponent={
           firstUncoveredDate ? (
@@ -70,6 +58,5 @@ export function TodayScreen(): ReactNode {
 const styles = StyleSheet.create({
   content: { ...readableColumn, flexGrow: 1, paddingBottom: spacing.xl },
   header: { gap: spacing.sm },
-  day: { gap: 10, paddingTop: 10 },
   footer: { padding: spacing.lg },
 });
