@@ -1,13 +1,19 @@
 import { type ReactElement, useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { AppDependencies } from '@/device/appDependencies';
 import type { CameraSubject, ViewfinderProps } from '@/device/camera';
+import type { Permission } from '@/device/permission';
 import type { TemporaryImage } from '@/device/temporaryImages';
 import type { RecognizedLine } from '@/device/textRecognizer';
 import { deceasedIdCard, principalIdCard } from '../sampleCards/sampleCards';
 import { drawCardOnTable, drawPortrait } from './drawSamples';
-import { grantedPermission } from './grantedPermission';
 
 const PIXELS_PER_DP = 2;
+
+/** Granted unless the browser's site settings block the camera. */
+const getPermissionStatus: Permission['getStatus'] = async () => {
+  const { state } = await navigator.permissions.query({ name: 'camera' });
+  return state === 'denied' ? 'blocked' : 'granted';
+};
 
 /**
  * A camera that sees a fictional identity card, and a recogniser that returns the side which was
@@ -62,7 +68,10 @@ export function createSampleCamera(): Pick<AppDependencies, 'camera' | 'textReco
   }
 
   return {
-    camera: { permission: grantedPermission, Viewfinder },
+    camera: {
+      permission: { getStatus: getPermissionStatus, request: getPermissionStatus },
+      Viewfinder,
+    },
     textRecognizer: { recognizeLines: async () => capturedLines },
   };
 }

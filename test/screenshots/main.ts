@@ -1,11 +1,11 @@
-import { rm } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { Argument, program } from 'commander';
-import type { BrowserContextOptions, Page } from 'playwright-core';
-import { durationsMs } from '@/theme/metrics';
+import type { BrowserContextOptions } from 'playwright-core';
 import { createAppDriver } from '../support/browser/appDriver';
 import { exportPreview, startPreviewStack } from '../support/browser/previewStack';
-import { auditAccessibility } from './auditAccessibility';
+import { tourFailures } from './failuresTour';
+import { createScreenCapture } from './screenCapture';
 import { tourScreens } from './screensTour';
 import { tourStates } from './statesTour';
 import type { Tour } from './tour';
@@ -23,19 +23,9 @@ const variants: Record<string, { tour: Tour; device: BrowserContextOptions }> = 
     tour: tourScreens,
     device: { viewport: { width: 820, height: 1180 }, colorScheme: 'dark' },
   },
+  failures: { tour: tourFailures, device: {} },
   states: { tour: tourStates, device: { colorScheme: 'dark' } },
 };
-
-/** Scrolls the view in the middle of the screen by most of its height. Returns false at its end. */
-function scrollDown(page: Page) {
-  return page.evaluate(() =>
-    document.elementsFromPoint(innerWidth * 0.6, innerHeight / 2).some((element) => {
-      const previousScrollTop = element.scrollTop;
-      element.scrollTop += element.clientHeight * 0.9;
-      return element.scrollTop > previousScrollTop;
-    }),
-  );
-}
 
 async function captureVariant(variantName: string) {
   const { tour, device } = variants[variantName]!;
@@ -47,33 +37,14 @@ async function captureVariant(variantName: string) {
     timezoneId: 'Europe/Rome',
     ...device,
   });
-  let screenshotCount = 0;
-
-  async function captureScreen(name: string) {
-    screenshotCount += 1;
-    const filePath = path.join(
-      outputDirectory,
-      `${String(screenshotCount).padStart(2, '0')}-${name}.png`,
-    );
-    await page.waitForTimeout(2 * durationsMs.long);
-    await page.screenshot({ path: filePath, style: '[aria-label=Notification] { display: none }' });
-    for (const violation of await auditAccessibility(page)) {
-      console.error(`${filePath}: ${violation}`);
-      process.exitCode = 1;
-    }
-  }
-
-  async function captureScrollingScreen(name: string) {
-    do await captureScreen(name);
-    while (await scrollDown(page));
-  }
+  const capture = createScreenCapture(page, outputDirectory);
 
   try {
     const app = createAppDriver(page, device.locale === 'it' ? 'it' : 'en');
-    await tour({ app, database: stack.database, captureScreen, captureScrollingScreen });
-    console.log(`${outputDirectory}: ${screenshotCount} screenshots`);
+    await tour({ app, database: stack.database, ...capture });
+    console.log(`${outputDirectory}: ${(await readdir(outputDirectory)).length} screenshots`);
   } catch (error) {
-    await captureScreen('failure');
+    await capture.captureImmediately('failure');
     throw error;
   } finally {
     await stack.close();

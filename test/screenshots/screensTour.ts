@@ -8,12 +8,11 @@ async function tourPeople({ app, captureScreen, captureScrollingScreen }: TourCo
   const { t, page } = app;
   const labels = optionLabels[app.language];
   await app.pressButton(t('serviceList.newService'));
+  await app.waitForButton(t('scanner.scanId'));
   await captureScreen('principal-empty');
   await app.scanBothSides();
   await app.chooseSuggestion(t('fields.principal.relationship'), labels.relationship.child);
   await app.typeFields({ 'principal.phone': '340 000 0001' });
-  await app.openStep('deceased');
-  await app.openStep('principal');
   await captureScrollingScreen('principal');
 
   await app.openStep('deceased');
@@ -31,9 +30,9 @@ async function tourPeople({ app, captureScreen, captureScrollingScreen }: TourCo
   const fileChooser = page.waitForEvent('filechooser');
   await app.pressButton(t('photo.chooseFromGallery'));
   await (await fileChooser).setFiles('dev/sampleData/images/portrait-woman.jpg');
-  await app.getControl('button', t('photo.remove')).waitFor();
-  await captureScrollingScreen('deceased');
+  await app.waitForButton(t('photo.remove'));
   await app.chooseSuggestion(t('fields.deceased.maritalStatus'), labels.maritalStatus.widowed);
+  await captureScrollingScreen('deceased');
 }
 
 async function tourArrangements({ app, captureScreen, captureScrollingScreen }: TourContext) {
@@ -43,9 +42,9 @@ async function tourArrangements({ app, captureScreen, captureScrollingScreen }: 
   await app.chooseSuggestion(t('wizard.dateTimeInputs.death.dateTime.date'), t('common.yesterday'));
   await app.typeText(t('wizard.dateTimeInputs.death.dateTime.time'), '2240');
   await app.chooseSegment('death.placeType', labels.placeType.home);
-  await captureScrollingScreen('death');
   await app.chooseSuggestion(t('fields.death.place'), /^Via del Monte/);
   await app.chooseSegment('death.causeCategory', labels.causeCategory.natural);
+  await captureScrollingScreen('death');
 
   await app.openStep('summary');
   await captureScreen('summary-errors');
@@ -56,8 +55,8 @@ async function tourArrangements({ app, captureScreen, captureScrollingScreen }: 
   );
   await app.chooseSuggestion(t('wizard.dateTimeInputs.funeral.dateTime.time'), '10:00');
   await app.chooseSuggestion(t('fields.funeral.ceremonyPlace'), 'San Giusto');
-  await captureScrollingScreen('funeral');
   await app.chooseSegment('funeral.disposition', labels.disposition.burial);
+  await captureScrollingScreen('funeral');
 
   await app.openStep('procedures');
   await captureScreen('procedures');
@@ -70,13 +69,11 @@ async function tourSummary({ app, captureScreen, captureScrollingScreen }: TourC
   await app.typeText(t('summary.family.name'), 'Elena Ferrante');
   await app.selectOption('principal.relationship', 'child');
   await captureScreen('family-member');
-  await app.pressButton(t('common.save'));
+  await app.pressButton(t('common.done'));
   await app.pressButton(t('summary.signatures.signAs', { name: 'Marco Ferrante' }));
   await app.drawSignature();
   await captureScreen('signature');
   await app.pressButton(t('common.confirm'));
-  await app.openStep('procedures');
-  await app.openStep('summary');
   await captureScrollingScreen('summary');
 }
 
@@ -86,7 +83,12 @@ async function tourRejection({ app, database, captureScreen }: TourContext) {
   await page.context().setOffline(true);
   await app.pressButton(t('summary.send'));
   await app.openTab('queue');
+  await app.waitForText(t('queue.sections.waiting'));
   await captureScreen('queue-waiting');
+  await app.pressButton(/^Rosa Bellini/);
+  await app.waitForText(t('wizard.readOnly'));
+  await captureScreen('queued-service');
+  await app.pressButton(t('common.close'));
   await app.openTab('settings');
   await app.pressButton(t('settings.signOut.action'));
   await captureScreen('sign-out-guard');
@@ -106,7 +108,6 @@ async function tourRejection({ app, database, captureScreen }: TourContext) {
   await page.context().setOffline(false);
   await app.openTab('queue');
   await app.waitForText(t('queue.sections.needsYou'));
-  await captureScreen('queue-to-correct');
   await app.pressButton(new RegExp(t('fields.funeral.cemetery')));
   await captureScreen('office-message');
   await app.pressButton(t('common.close'));
@@ -143,7 +144,34 @@ async function tourConflict({ app, database, captureScreen, captureScrollingScre
   await captureScreen('queue-conflict');
   await app.pressButton(t('conflict.reload'));
   await app.waitForText(t('conflict.sides.local'));
-  await captureScreen('conflict');
+  await app.getControl('radio', /Cattedrale/).click();
+  await captureScrollingScreen('conflict');
+  await app.pressButton(t('conflict.reapply'));
+  await app.pressButton(t('summary.send'));
+  await app.waitForButton(new RegExp(`^Ettore Vidali, ${t('status.sent')}`));
+}
+
+/** Adds a queued edit and a draft to the returned service and the sent one. */
+async function tourStatuses({ app, captureScreen, captureScrollingScreen }: TourContext) {
+  const { t, page } = app;
+  await page.context().setOffline(true);
+  await app.pressButton(/^Lucia De Santis/);
+  await app.pressButton(t('common.edit'));
+  await app.typeFields({ 'principal.phone': '340 000 0002' });
+  await app.openStep('summary');
+  await captureScrollingScreen('summary-cremation');
+  await app.pressButton(t('summary.send'));
+
+  await app.pressButton(t('serviceList.newService'));
+  await app.openStep('deceased');
+  await app.typeFields({ 'deceased.firstName': 'Giorgio', 'deceased.lastName': 'Fabris' });
+  await app.pressButton(t('common.close'));
+  await app.waitForButton(/^Giorgio Fabris/);
+  await captureScreen('services');
+  await app.openTab('queue');
+  await captureScreen('queue');
+  await app.openTab('index');
+  await captureScreen('today-offline');
 }
 
 export async function tourScreens(context: TourContext) {
@@ -155,15 +183,18 @@ export async function tourScreens(context: TourContext) {
   await captureScreen('today');
   await app.openTab('settings');
   await captureScrollingScreen('settings');
+  for (const pageName of ['privacy', 'credits'] as const) {
+    await app.pressButton(app.t(`settings.pages.${pageName}`));
+    await captureScrollingScreen(pageName);
+    await app.pressButton(app.t('common.close'));
+  }
 
   await app.openTab('services');
   await tourPeople(context);
-  await app.pressButton(app.t('common.close'));
-  await captureScreen('services');
-  await app.pressButton(new RegExp(app.t('shell.continueDraft')));
   await tourArrangements(context);
   await tourSummary(context);
   await tourRejection(context);
   await app.openTab('services');
   await tourConflict(context);
+  await tourStatuses(context);
 }

@@ -53,9 +53,7 @@ export async function tourStates(context: TourContext) {
   await tourFormErrors(context);
 
   await page.context().setOffline(true);
-  await captureScreen('services-offline');
   await app.openTab('index');
-  await captureScreen('today-offline');
   await app.pressButton(/Funeral, /);
   await captureScreen('service-detail-offline');
   await page.goto(`/service/${crypto.randomUUID()}`);
@@ -72,6 +70,11 @@ export async function tourStates(context: TourContext) {
   await app.pressButton('Go to Today');
   await app.waitForText('No transfers or funerals in the next 7 days.');
   await captureScreen('today-empty');
+  await app.openTab('services');
+  await app.pressButton(/^Delete draft: /);
+  await app.pressButton('Delete');
+  await app.waitForText('No services yet');
+  await captureScreen('services-empty');
 
   await page.context().setOffline(true);
   await page.clock.setFixedTime(addDays(new Date(), 11));

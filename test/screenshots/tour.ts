@@ -1,13 +1,11 @@
 import type { AppDriver } from '../support/browser/appDriver';
 import type { PreviewStack } from '../support/browser/previewStack';
+import type { ScreenCapture } from './screenCapture';
 
-export interface TourContext {
+export interface TourContext extends ScreenCapture {
   app: AppDriver;
   database: PreviewStack['database'];
-  captureScreen(name: string): Promise<void>;
-  /** Also captures each further screenful of a view that scrolls. */
-  captureScrollingScreen(name: string): Promise<void>;
 }
 
-/** A walk through the app, from Sign-in on a new device. */
+/** A sequence of user actions and screenshots that starts at Sign-in on a new device. */
 export type Tour = (context: TourContext) => Promise<void>;

@@ -55,6 +55,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
     t,
     getControl,
     pressButton,
+    waitForButton: (name: string | RegExp) => getControl('button', name).waitFor(),
     typeText,
     drawSignature,
     getInputCount: () => inputCount,
