@@ -18,7 +18,7 @@ const permissionPrompts = {
   },
   it: {
     NSCameraUsageDescription:
-      'Cipresso usa la fotocamera per leggere i documenti d’identità su questo dispositivo e per scattare la foto del defunto.',
+      "Cipresso usa la fotocamera per leggere i documenti d'identità su questo dispositivo e per scattare la foto del defunto.",
     NSPhotoLibraryUsageDescription: 'Cipresso usa solo la foto del defunto che scegli.',
   },
 };

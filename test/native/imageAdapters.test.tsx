@@ -1,7 +1,9 @@
 import { nativeModules } from './mocks/nativeModules';
 import { render } from '@testing-library/react-native';
+import { delay } from 'es-toolkit/promise';
 import { Camera, CameraView, type PermissionResponse } from 'expo-camera';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 import { expoCamera } from '@/device/adapters/expoCamera';
 import { expoGalleryPicker } from '@/device/adapters/expoGalleryPicker';
 import { expoImageResizer } from '@/device/adapters/expoImageResizer';
@@ -56,6 +58,16 @@ describe('expoGalleryPicker', () => {
   it('returns the picked file', async () => {
     launchImageLibraryAsync.mockResolvedValueOnce(pickedResult);
     expect(await expoGalleryPicker.pickImage()).toBe(IMAGE_URI);
+  });
+
+  it('stays pending on iOS while the picker is closing', async () => {
+    const platform = jest.replaceProperty(Platform, 'OS', 'ios');
+    launchImageLibraryAsync.mockResolvedValueOnce(pickedResult);
+
+    const pickedUri = expoGalleryPicker.pickImage().finally(() => platform.restore());
+
+    expect(await Promise.race([pickedUri, delay(0)])).toBeUndefined();
+    expect(await pickedUri).toBe(IMAGE_URI);
   });
 
   it('returns null on cancel', async () => {

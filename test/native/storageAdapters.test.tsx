@@ -61,6 +61,11 @@ describe('expoSqlDriver', () => {
 });
 
 describe('expoSecureStore', () => {
+  it('rejects a write that does not reach the disk', async () => {
+    keychain.isDiskFull = true;
+    await expect(expoSecureStore.setItem('key', KEY_HEX)).rejects.toThrow();
+  });
+
   it('reads an entry while the iPhone is locked', async () => {
     await expoSecureStore.setItem('databaseKey', KEY_HEX);
     keychain.isDeviceLocked = true;

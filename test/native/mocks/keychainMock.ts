@@ -6,14 +6,16 @@ const WHEN_UNLOCKED = 5;
 export const keychain = {
   entries: new Map<string, { value: string; accessibility: number }>(),
   isDeviceLocked: false,
+  isDiskFull: false,
 };
 
 beforeEach(() => {
   keychain.entries.clear();
   keychain.isDeviceLocked = false;
+  keychain.isDiskFull = false;
 });
 
-/** Follows SecureStoreModule.swift. */
+/** Follows SecureStoreModule.swift, and SecureStoreModule.kt for a full disk. */
 export const keychainModules = {
   ExpoSecureStore: createNativeModule({
     AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
@@ -31,6 +33,9 @@ export const keychainModules = {
       keychain.entries.set(key, { value, accessibility });
     },
 
-    deleteValueWithKeyAsync: async (key: string) => void keychain.entries.delete(key),
+    async deleteValueWithKeyAsync(key: string) {
+      keychain.entries.delete(key);
+      if (keychain.isDiskFull) throw new Error('Could not delete the item from SecureStore');
+    },
   }),
 };
