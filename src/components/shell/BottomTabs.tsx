@@ -1,17 +1,23 @@
+import { clamp } from 'es-toolkit/math';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStyles, READABLE_WIDTH, spacing } from '@/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { createStyles, MAX_FONT_MULTIPLIER, READABLE_WIDTH, spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { CountBadge } from './CountBadge';
 import { useTabItems } from './useTabItems';
 
+/** The bar's width at which the longest label, at the default font size, fills its tab. */
+const MIN_BAR_WIDTH = 320;
+
 export function BottomTabs(props: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const tabs = useTabItems(props);
   const { bottom, left, right } = props.insets;
+  // `adjustsFontSizeToFit` can shrink a text that has a line height to 4 points on iOS.
+  const fontMultiplier = clamp(useWindowDimensions().width / MIN_BAR_WIDTH, 1, MAX_FONT_MULTIPLIER);
   return (
     <View style={[styles.bar, { paddingBottom: bottom, paddingLeft: left, paddingRight: right }]}>
       <View role="tablist" style={styles.tabs}>
@@ -23,7 +29,7 @@ export function BottomTabs(props: BottomTabBarProps): ReactNode {
               variant="label"
               color={tab.color}
               numberOfLines={1}
-              adjustsFontSizeToFit
+              maxFontSizeMultiplier={fontMultiplier}
               style={styles.label}
             >
               {tab.label}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { wizardSteps } from '@/shared/model/steps';
 import { useCurrentHome } from '@/startup/runtimeHooks';
-import { createStyles, radii, spacing } from '@/theme';
+import { createStyles, radii, REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { openWizard } from '../queue/openWizard';
@@ -12,7 +12,7 @@ import { readableColumn } from '../readableColumn';
 import { Touchable } from '../Touchable';
 
 /** The bar does not scroll, so at a large font size it must leave room for the list. */
-const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: REDUCED_FONT_MULTIPLIER };
 
 /** Resumes the current home's latest draft. Place it after a list: it overlaps the list's end. */
 export function ContinueDraftBar(): ReactNode {

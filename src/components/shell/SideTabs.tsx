@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCurrentHome, useSession } from '@/startup/runtimeHooks';
-import { CONTROL_HEIGHT, createStyles, radii, spacing } from '@/theme';
+import { CONTROL_HEIGHT, createStyles, radii, REDUCED_FONT_MULTIPLIER, spacing } from '@/theme';
 import { AppText } from '../AppText';
 import { CypressMark } from '../CypressMark';
 import { Icon } from '../Icon';
@@ -23,7 +23,7 @@ export function SideTabs(props: BottomTabBarProps): ReactNode {
     <SafeAreaView edges={['top', 'bottom', 'left']} style={styles.bar}>
       <View style={styles.brand}>
         <CypressMark size={40} />
-        <AppText variant="heading" maxFontSizeMultiplier={1.3}>
+        <AppText variant="heading" maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}>
           {t('common.appName')}
         </AppText>
       </View>
@@ -38,7 +38,7 @@ export function SideTabs(props: BottomTabBarProps): ReactNode {
             <AppText
               variant="bodyStrong"
               color={tab.color}
-              maxFontSizeMultiplier={1.5}
+              maxFontSizeMultiplier={REDUCED_FONT_MULTIPLIER}
               style={styles.label}
             >
               {tab.label}
