@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { type ColorName, MAX_FONT_MULTIPLIER } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldMessageProps {
   tone: 'hint' | 'success' | 'warning' | 'error';
@@ -26,6 +27,7 @@ export function FieldMessage({
   maxFontSizeMultiplier = MAX_FONT_MULTIPLIER,
 }: FieldMessageProps): ReactNode {
   const { color } = toneAppearances[tone];
+  useAnnouncement(tone === 'hint' ? null : text);
   return (
     <View style={styles.container}>
       {icon && (
@@ -38,7 +40,6 @@ export function FieldMessage({
         color={color}
         role={tone === 'error' ? 'alert' : undefined}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
-        aria-live="polite"
         style={styles.text}
       >
         {text}

@@ -3,7 +3,6 @@ import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { usePalette } from '@/theme';
 import { useDialogStore } from './dialog/dialogContext';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { OverlayHost } from './OverlayHost';
 import type { PressHandler } from './usePressGuard';
 
@@ -46,10 +45,7 @@ export function ModalFrame({
       onRequestClose={handleRequestClose}
     >
       <SafeAreaProvider style={transparent && { backgroundColor: colors.scrim }}>
-        <OverlayHost modalId={modalId}>
-          {children}
-          <DoubleTapGuard />
-        </OverlayHost>
+        <OverlayHost modalId={modalId}>{children}</OverlayHost>
       </SafeAreaProvider>
     </Modal>
   );

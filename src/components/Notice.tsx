@@ -4,6 +4,7 @@ import { radii, spacing, type Tone, toneColors, usePalette } from '@/theme';
 import { AppText } from './AppText';
 import { Button, type ButtonAction } from './Button';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   tone?: Tone;
@@ -31,10 +32,10 @@ export function Notice({
   const colors = usePalette();
   const { foreground, background } = toneColors[tone];
   const isNeutral = tone === 'neutral';
+  useAnnouncement(isNeutral ? null : [title, message].filter(Boolean).join('. '));
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
-      aria-live="polite"
       style={[
         styles.notice,
         {

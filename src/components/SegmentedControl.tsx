@@ -32,6 +32,8 @@ export function SegmentedControl<Value extends string>({
           <Touchable
             key={option.value}
             accessibilityRole="radio"
+            // A phone's screen reader skips the label of a group.
+            accessibilityHint={label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selectedSegment]}

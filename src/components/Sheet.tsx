@@ -1,19 +1,14 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  BottomSheetModal,
-  BottomSheetView,
-} from '@gorhom/bottom-sheet';
-import { type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { BottomSheetModal, BottomSheetView } from '@gorhom/bottom-sheet';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { durationsMs, spacing, usePalette } from '@/theme';
+import { durationsMs, spacing } from '@/theme';
 import { AppText } from './AppText';
-import { useConfirmDiscard } from './dialog/useConfirmDiscard';
 import { IconButton } from './IconButton';
-import { SheetBackground, SheetHandle } from './sheetParts';
+import { SetSheetOpenContext } from './OverlayHost';
+import { SheetBackdrop, SheetBackground, SheetHandle } from './sheetParts';
 import { useAndroidBack } from './useAndroidBack';
 
 const MAX_SHEET_WIDTH = 560;
@@ -26,8 +21,6 @@ interface SheetProps {
   onClose: () => void;
   /** Buttons, in a row that stays above the keyboard. */
   footer?: ReactNode;
-  /** Disables dismissal by gesture, and makes Close and Back ask first. */
-  hasUnsavedChanges?: boolean;
   /** Rendered in the nearest `OverlayHost`, so it sees only the contexts above that host. */
   children: ReactNode;
 }
@@ -36,48 +29,24 @@ export function Sheet({ visible, ...sheetProps }: SheetProps & { visible: boolea
   return visible ? <PresentedSheet {...sheetProps} /> : null;
 }
 
-function PresentedSheet({
-  title,
-  onClose,
-  footer,
-  hasUnsavedChanges = false,
-  children,
-}: SheetProps): ReactNode {
+function PresentedSheet({ title, onClose, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
-  const { scrim } = usePalette();
-  const confirmDiscard = useConfirmDiscard(hasUnsavedChanges);
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const setIsSheetOpen = use(SetSheetOpenContext);
   const sheetRef = useRef<BottomSheetModal>(null);
-
-  async function requestClose(): Promise<void> {
-    if (await confirmDiscard()) onClose();
-  }
 
   useEffect(() => {
     Keyboard.dismiss();
     sheetRef.current?.present();
-  }, []);
+    setIsSheetOpen(true);
+    return () => setIsSheetOpen(false);
+  }, [setIsSheetOpen]);
   useAndroidBack(() => {
-    void requestClose();
+    onClose();
     return true;
   });
-
-  const renderBackdrop = useCallback(
-    (backdropProps: BottomSheetBackdropProps) => (
-      <BottomSheetBackdrop
-        {...backdropProps}
-        accessible={false}
-        style={[backdropProps.style, { backgroundColor: scrim }]}
-        opacity={1}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        pressBehavior={hasUnsavedChanges ? 'none' : 'close'}
-      />
-    ),
-    [hasUnsavedChanges, scrim],
-  );
 
   return (
     <BottomSheetModal
@@ -85,13 +54,12 @@ function PresentedSheet({
       // By default the sheet is one accessibility element, which hides its controls.
       accessible={false}
       animationConfigs={animationConfigs}
-      backdropComponent={renderBackdrop}
+      backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       overDragResistanceFactor={0}
       // Only the handle drags the sheet, so no gesture competes with the controls inside it.
       enableContentPanningGesture={false}
-      enablePanDownToClose={!hasUnsavedChanges}
       // Also called after the closing animation of a sheet that is already unmounted.
       onDismiss={() => sheetRef.current && onClose()}
       style={{ marginHorizontal: Math.max(0, (window.width - MAX_SHEET_WIDTH) / 2) }}
@@ -99,7 +67,8 @@ function PresentedSheet({
       <BottomSheetView>
         <View
           role="dialog"
-          aria-modal
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
           style={{
             maxHeight: window.height - insets.top - TOP_CLEARANCE,
             paddingBottom: Math.max(keyboardHeight, insets.bottom),
@@ -109,7 +78,7 @@ function PresentedSheet({
             <AppText role="heading" variant="heading" style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
           </View>
           <ScrollView
             alwaysBounceVertical={false}

@@ -1,9 +1,26 @@
-import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStyles, radii, spacing } from '@/theme';
 
-// The library's own background and handle announce themselves to a screen reader in English.
+// The library's own parts announce themselves to a screen reader in English.
+
+export function SheetBackdrop({ style, ...backdropProps }: BottomSheetBackdropProps): ReactNode {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      style={[style, useStyles().backdrop]}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+    />
+  );
+}
 
 export function SheetBackground({ style }: BottomSheetBackgroundProps): ReactNode {
   return <View style={[style, useStyles().background]} />;
@@ -14,6 +31,7 @@ export function SheetHandle(): ReactNode {
 }
 
 const useStyles = createStyles((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

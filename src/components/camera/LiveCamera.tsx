@@ -11,6 +11,7 @@ import { Notice } from '../Notice';
 import { readableColumn } from '../readableColumn';
 import { ScreenFrame } from '../ScreenFrame';
 import { TopBar } from '../TopBar';
+import { useAnnouncement } from '../useAnnouncement';
 import { usePressGuard } from '../usePressGuard';
 import { CameraUnavailable } from './CameraUnavailable';
 import { ShutterButton } from './ShutterButton';
@@ -44,6 +45,7 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
+  useAnnouncement(props.title);
 
   async function capturePhoto(): Promise<void> {
     setHasCaptureFailed(false);
@@ -89,7 +91,7 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
         />
       </TopBar>
       <View style={styles.column}>
-        <ScrollView aria-live="polite" alwaysBounceVertical={false} style={styles.instructions}>
+        <ScrollView alwaysBounceVertical={false} style={styles.instructions}>
           <AppText variant="eyebrow">{props.eyebrow}</AppText>
           <AppText role="heading" variant="heading">
             {props.title}

@@ -34,7 +34,13 @@ export function ConfirmDialog({
   return (
     <Animated.View entering={FadeIn.duration(durationsMs.short)} style={styles.scrim}>
       <SafeAreaView style={styles.safeArea}>
-        <View role="alertdialog" aria-modal accessibilityLabel={title} style={styles.dialog}>
+        <View
+          role="alertdialog"
+          accessibilityLabel={title}
+          accessibilityViewIsModal
+          onAccessibilityEscape={() => onAnswer(false)}
+          style={styles.dialog}
+        >
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
             <AppText role="heading" variant="heading">
               {title}
