@@ -1,4 +1,5 @@
 import { chunk, uniqBy } from 'es-toolkit/array';
+import { noop } from 'es-toolkit/function';
 import { getApiFailure } from '@/api/apiError';
 import type { OfficeApi } from '@/api/officeApi';
 import { waitWithTimeout } from '@/api/timeouts';
@@ -62,7 +63,8 @@ export function createOfficeCopies({
     try {
       const copy = await requestCopy(homeId, remoteId, 'open');
       if (!copy) return { kind: 'gone' };
-      await repository.saveCopy(copy);
+      // The server has logged this open, so a full disk need not prevent it.
+      await repository.saveCopy(copy).catch(noop);
       return { kind: 'available', copy, isCached: false };
     } catch (error) {
       if (getApiFailure(error)) return { kind: 'offline' };

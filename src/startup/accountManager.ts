@@ -106,10 +106,10 @@ export function createAccountManager(options: AccountManagerOptions): AccountMan
   /** Ends the session and deletes the office's data. The user's own services stay. */
   async function lockAccount({ session, services, database, stop }: UserRuntime): Promise<void> {
     stop();
+    await deleteAllOfficeData(database).catch(reportError);
     const unsentCount = (await services.listUnsent()).length;
     const { user } = session.store.getState();
     await lockedAccounts.addAccount(user, { reason: 'session_ended', unsentCount });
-    await deleteAllOfficeData(database).catch(reportError);
     await session.deleteTokens();
     await setSignedOut();
   }

@@ -99,6 +99,13 @@ describe('opening an office service', () => {
     expect(await officeCopies.find(homeId, remoteId)).toMatchObject({ remoteId });
   });
 
+  it('succeeds online when the disk is full', async () => {
+    const { device, remoteId, officeCopies } = await startWithOfficeService();
+    device.dependencies.sqlDriver.setWritesFailing(true);
+
+    expect(await officeCopies.open(homeId, remoteId)).toMatchObject({ kind: 'available' });
+  });
+
   it('is not possible offline without a cached copy', async () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService(unscheduledContent);
     device.dependencies.network.setOnline(false);
