@@ -44,7 +44,13 @@ export function BottomTabs(props: BottomTabBarProps): ReactNode {
 
 const useStyles = createStyles((colors) => ({
   bar: { borderTopWidth: 1, borderColor: colors.border, backgroundColor: colors.surface },
-  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: READABLE_WIDTH },
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    paddingHorizontal: spacing.xs,
+  },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 10, paddingBottom: spacing.sm },
   indicator: {
     position: 'absolute',
