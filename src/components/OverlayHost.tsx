@@ -41,8 +41,8 @@ export function OverlayHost({ modalId, children }: OverlayHostProps): ReactNode 
           onAnswer={(isConfirmed) => answerRequest(request.id, isConfirmed)}
         />
       )}
-      {/* The key restarts it whenever a sheet or a dialog opens or closes. */}
-      <DoubleTapGuard key={`${isSheetOpen} ${request?.id}`} />
+      {/* The key restarts it whenever a sheet, a dialog or a modal opens or closes. */}
+      <DoubleTapGuard key={`${isSheetOpen} ${request?.id} ${modalIds.length}`} />
     </GestureHandlerRootView>
   );
 }

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { InkStore } from '@/intake/signature/inkStore';
 import type { Signer } from '@/shared/rules/signers';
@@ -21,7 +21,8 @@ interface PadHeaderProps {
 export function PadHeader({ signer, inkStore, t, onClose }: PadHeaderProps): ReactNode {
   const { isTablet, isCompact } = useLayout();
   const isRotated = useStore(inkStore, (ink) => ink.isRotated);
-  const phoneNameVariant = isCompact ? 'bodyStrong' : 'heading';
+  const { width, height } = useWindowDimensions();
+  const phoneNameVariant = isCompact || width > height ? 'bodyStrong' : 'heading';
   return (
     <View style={styles.header}>
       <View style={styles.texts}>

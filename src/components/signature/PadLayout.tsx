@@ -6,7 +6,7 @@ import { rotatedStyle } from './SignatureCanvas';
 
 interface PadLayoutProps {
   isRotated: boolean;
-  /** What the signer reads. It gives way to the canvas, so it must scroll. */
+  /** What the signer reads. It shrinks before the canvas does, so it must scroll. */
   children: ReactNode;
   /** Without it, `children` fills the pad and `buttons` is hidden. */
   canvas: ReactNode;

@@ -9,7 +9,7 @@ import { Card } from '../Card';
 import { useConfirm } from '../dialog/useConfirm';
 import { Row } from '../Row';
 import { SectionLabel } from '../SectionLabel';
-import { useDraft, useDraftStore } from '../wizard/draftContext';
+import { useDraft, useDraftActions } from '../wizard/draftContext';
 import { FamilyMemberRow } from './FamilyMemberRow';
 import { FamilyMemberSheet } from './FamilyMemberSheet';
 import { useRequestedItemId } from './useRequestedItemId';
@@ -23,7 +23,7 @@ export function FamilyEditor(): ReactNode {
   const { t } = useTranslation();
   const { cryptography } = useDependencies();
   const confirm = useConfirm();
-  const { actions, getState } = useDraftStore();
+  const actions = useDraftActions();
   const { familyMembers, signatures } = useDraft((state) => state.draft);
   const requestedId = useRequestedItemId('familyMembers');
   const editedMember = requestedId
@@ -35,8 +35,6 @@ export function FamilyEditor(): ReactNode {
     signatures.some(({ signerId }) => signerId === memberId);
 
   function saveMember(member: FamilyMember): void {
-    // A closing sheet slides its controls under the second tap of a double tap on Done.
-    if (getState().requestedField === null) return;
     const isEmpty = isEqual(normalizeFamilyMember(member), createEmptyMember(member.id));
     if (isEmpty && !hasSigned(member.id)) actions.removeFamilyMember(member.id);
     else actions.saveFamilyMember(member);

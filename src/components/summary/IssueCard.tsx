@@ -2,6 +2,8 @@ import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatFieldLocation } from '@/i18n/fieldLocation';
+import { useLanguage } from '@/i18n/useLanguage';
+import { getProcedureLabel } from '@/intake/form/checklist';
 import { getMessageStep } from '@/intake/form/stepProgress';
 import type { ValidationError } from '@/shared/model/validationError';
 import { listSigners } from '@/shared/rules/signers';
@@ -22,9 +24,19 @@ const SUMMARY_FIELD_PATTERN = /^(familyMembers\.|signatures)/;
 
 export function IssueCard({ tone, errors, ...header }: IssueCardProps): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const ruleSet = useDraft((state) => state.ruleSet);
   const content = useDraft((state) => state.evaluation.content);
   const { openField } = useDraftActions();
   const signers = listSigners(content);
+
+  /** Names the signer or the procedure of a `<collection>.<id>` field. */
+  function findItemName({ field }: ValidationError): string | undefined {
+    const [, itemId] = field.split('.');
+    const procedure = content.procedures.find(({ code }) => code === itemId);
+    if (procedure) return getProcedureLabel(procedure, ruleSet, language);
+    return signers.find(({ id }) => id === itemId)?.name;
+  }
 
   if (errors.length === 0) return null;
   return (
@@ -35,8 +47,7 @@ export function IssueCard({ tone, errors, ...header }: IssueCardProps): ReactNod
         const hasControl =
           getMessageStep(content, error.field) !== 'summary' ||
           SUMMARY_FIELD_PATTERN.test(error.field);
-        const person = signers.find(({ id }) => id === error.field.split('.')[1]);
-        const location = compact([formatFieldLocation(t, error), person?.name]).join(' · ');
+        const location = compact([formatFieldLocation(t, error), findItemName(error)]).join(' · ');
         const hasLocation = hasControl || error.step !== 'summary';
         return (
           <Row

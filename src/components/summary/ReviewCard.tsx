@@ -25,7 +25,7 @@ interface ReviewCardProps extends Pick<ReviewProps, 'onEdit'> {
   headline: string;
   subtitle?: string;
   photo?: ReactNode;
-  /** Shown in place of "Edit" in a read-only review. */
+  /** Replaces "Edit" in a read-only review. */
   readOnlyAction?: ReactNode;
   children: ReactNode;
 }

@@ -23,7 +23,8 @@ function useBlocker(): Blocker | null {
   if (hasConflict) return { reason: t('summary.sendBlockedByConflict') };
 
   const errors = listErrorsToFix(issues);
-  if (errors[0]) {
+  // The signature's issue is sorted last, so it is first only when it is the only error.
+  if (errors[0] && errors[0].code !== 'signature_outdated') {
     return {
       reason: t('summary.sendBlockedByErrors', { count: errors.length }),
       action: { label: t('summary.fixNow'), field: errors[0].field },

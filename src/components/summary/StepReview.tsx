@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useNow } from '@/startup/useNow';
-import { spacing } from '@/theme';
+import { spacing, useLayout } from '@/theme';
 import { AppText } from '../AppText';
 import { CallButton } from './CallButton';
 import { ReviewCard, type ReviewProps } from './ReviewCard';
@@ -57,16 +57,21 @@ export function StepReview({
 
 /** A value that does not fit beside its label moves under it whole, so no code or email is split. */
 function EntryRow({ label, text, isMono, detail }: ReviewEntry): ReactNode {
+  const { isCompact } = useLayout();
   return (
     <View accessible style={styles.row}>
-      <AppText variant="caption" color="textMuted" style={styles.label}>
+      <AppText
+        variant="caption"
+        color="textMuted"
+        style={isCompact ? styles.fullLine : styles.label}
+      >
         {label}
       </AppText>
       <AppText variant={isMono ? 'mono' : 'body'} style={styles.value}>
         {text}
       </AppText>
       {detail ? (
-        <AppText variant="caption" color="textMuted" style={styles.detail}>
+        <AppText variant="caption" color="textMuted" style={styles.fullLine}>
           {detail}
         </AppText>
       ) : null}
@@ -76,7 +81,7 @@ function EntryRow({ label, text, isMono, detail }: ReviewEntry): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { minWidth: '40%', maxWidth: '100%', paddingTop: 2 },
+  label: { width: '40%', maxWidth: 230, paddingTop: 2 },
   value: { maxWidth: '100%' },
-  detail: { width: '100%', paddingTop: 2 },
+  fullLine: { width: '100%', paddingTop: 2 },
 });

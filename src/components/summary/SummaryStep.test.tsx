@@ -10,6 +10,7 @@ import {
   createUnsignedContent,
 } from '../../../test/support/fixtures/serviceFixtures';
 import { selectOption } from '../../../test/support/formActions';
+import { listRenderedElements } from '../../../test/support/listRenderedElements';
 import { renderApp } from '../../../test/support/renderApp';
 import { signOnPad } from '../../../test/support/signOnPad';
 import {
@@ -141,6 +142,18 @@ describe('family members', () => {
     expect(screen.queryByText('No name yet', { includeHiddenElements: true })).toBeNull();
   });
 
+  it('does not re-render the review on a keystroke', async () => {
+    await renderSummary();
+    pressButton('Add family member');
+
+    const renderedTexts = listRenderedElements(() =>
+      fireEvent.changeText(screen.getByLabelText('Full name'), 'E'),
+    ).map(({ props }) => props.children);
+
+    expect(renderedTexts).toContain('E');
+    expect(renderedTexts).not.toContain('Tax code');
+  });
+
   it('edits a member', async () => {
     await renderSummary({ ...createSignedContent(), familyMembers: [elena] });
 
@@ -222,7 +235,7 @@ describe('signatures', () => {
     typeInField('First name', 'Rosalia');
     await goToStep('Summary');
 
-    expect(screen.getAllByText('Sign again: the name of the deceased has changed')).toHaveLength(2);
+    expect(screen.getAllByText('Sign again: the name of the deceased has changed')).toHaveLength(3);
     expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
   });
 
@@ -235,6 +248,15 @@ describe('signatures', () => {
     expect(screen.getByText('Sign again: the cremation declaration has changed')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Send' })).toBeEnabled();
   });
+});
+
+it('lists the procedures on request', async () => {
+  await renderSummary();
+  expect(screen.queryByText('Burial permit')).not.toBeOnTheScreen();
+
+  pressButton('Show the list');
+
+  expect(screen.getByText('Burial permit')).toBeOnTheScreen();
 });
 
 it('stays on Summary and says so when the service cannot be queued', async () => {

@@ -1,10 +1,14 @@
-import type { ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactNode } from 'react';
 import { useDraft, useDraftActions } from '../wizard/draftContext';
 import { AnswersReview } from './AnswersReview';
 import { FamilyEditor } from './FamilyEditor';
 import { IssueList } from './IssueList';
 import { NearestRelatives } from './NearestRelatives';
 import { SignatureEditor } from './SignatureEditor';
+
+/** It is given no family members, so that a keystroke in their sheet does not re-render it. */
+const MemoizedAnswersReview = memo(AnswersReview, isEqual);
 
 export function SummaryStep(): ReactNode {
   const { goToStep, readMedia } = useDraftActions();
@@ -17,7 +21,11 @@ export function SummaryStep(): ReactNode {
   return (
     <>
       <IssueList />
-      <AnswersReview {...review} onEdit={goToStep} />
+      <MemoizedAnswersReview
+        {...review}
+        content={{ ...content, familyMembers: [] }}
+        onEdit={goToStep}
+      />
       <FamilyEditor />
       <NearestRelatives />
       <SignatureEditor {...review} />

@@ -55,7 +55,7 @@ function getEffectiveTaxCode(fields: DraftFields, person: PersonRole): string {
 
 /**
  * Returns empty values for the `autofilledFields` of each person whose tax code `changes` alters,
- * so that nothing from the previous code outlives it.
+ * so that no value of the previous code remains.
  */
 export function getAutofillResetValues(
   fields: DraftFields,

@@ -16,11 +16,11 @@ interface AutosaveOptions {
   onError: (error: unknown) => void;
 }
 
-export interface Autosave {
+interface Autosave {
   markChanged: () => void;
   /** Writes now. Returns whether every change made before the call is stored. */
   flush: () => Promise<boolean>;
-  /** Starts no further write. Changes that are not stored yet are abandoned. */
+  /** Starts no further write. Changes that are not stored yet are discarded. */
   stop: () => void;
 }
 

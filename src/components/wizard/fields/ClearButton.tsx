@@ -9,7 +9,7 @@ interface ClearButtonProps {
   onPress: () => void;
 }
 
-/** Takes back an optional answer. It sits on the line of the cell's label when there is room. */
+/** Clears an optional answer. It shares the line of the cell's label, except in a compact window. */
 export function ClearButton({ fieldLabel, onPress }: ClearButtonProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayout();
@@ -25,7 +25,7 @@ export function ClearButton({ fieldLabel, onPress }: ClearButtonProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  button: { alignSelf: 'flex-end', paddingRight: 0 },
+  button: { alignSelf: 'flex-end' },
   // The touch area extends upwards, and ends where the control begins.
   besideLabel: {
     position: 'absolute',

@@ -1,18 +1,16 @@
 import { type ReactNode, useMemo, useRef } from 'react';
-import { Keyboard, StyleSheet, type View } from 'react-native';
+import { Keyboard, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import Animated, { FadeIn } from 'react-native-reanimated';
+import Animated, { css, useReducedMotion } from 'react-native-reanimated';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { fieldPaths } from '@/shared/model/fields';
 import { durationsMs, spacing } from '@/theme';
 import { type Form, FormContext, type InputRef } from './formContext';
 
 /** Leaves the section label or the previous field in view, above a field that is scrolled to. */
-const SCROLL_TOP_MARGIN = 96;
+const SCROLL_TOP_MARGIN = 128;
 /** Room under the focused input for its message and one row of suggestions. */
 const KEYBOARD_CLEARANCE = 104;
-/** Reanimated skips it under Reduce Motion. */
-const enteringAnimation = FadeIn.duration(durationsMs.long);
 
 interface FormScrollViewProps {
   /** The height of the footer while it is attached to the keyboard. */
@@ -24,6 +22,7 @@ export function FormScrollView({
   keyboardAccessoryHeight,
   children,
 }: FormScrollViewProps): ReactNode {
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
 
@@ -59,11 +58,14 @@ export function FormScrollView({
       ref={scrollViewRef}
       bottomOffset={keyboardAccessoryHeight + KEYBOARD_CLEARANCE}
     >
-      <Animated.View ref={contentRef} entering={enteringAnimation} style={styles.content}>
+      <Animated.View ref={contentRef} style={[styles.content, !isMotionReduced && styles.fadeIn]}>
         <FormContext value={form}>{children}</FormContext>
       </Animated.View>
     </ScreenScrollView>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md } });
+const styles = css.create({
+  content: { gap: spacing.md },
+  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.long },
+});

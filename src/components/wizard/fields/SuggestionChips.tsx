@@ -13,7 +13,7 @@ interface SuggestionChipsProps<Value extends string> {
   onChoose: (suggestion: Value) => void;
 }
 
-/** One-tap answers. Keep them mounted after a tap, or a second tap lands on the next field. */
+/** One-tap answers. Keep them mounted after a tap, or a second tap hits the next field. */
 export function SuggestionChips<Value extends string>({
   fieldLabel,
   suggestions,

@@ -39,7 +39,7 @@ export function TextInputField({
   const form = useForm();
   const inputRef = useRef<TextInput>(null);
   const { setValue, message, ...field } = useField(path);
-  // The suggestions stay in place after a choice, so that a second tap lands on the same one.
+  // The suggestions stay mounted after a choice, so that a second tap hits the same one.
   const [textBeforeChoice, setTextBeforeChoice] = useState<string | null>(null);
   const suggestions = useDraft(
     useShallow(({ draft, evaluation, ruleSet }) =>

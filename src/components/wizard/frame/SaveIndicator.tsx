@@ -12,7 +12,7 @@ const MAX_LABEL_FONT_SCALE = 1.2;
 
 const appearances: Record<SaveState, { icon: IconName; color: ColorName }> = {
   saved: { icon: 'checkmark', color: 'textMuted' },
-  saving: { icon: 'ellipsis-horizontal', color: 'textMuted' },
+  saving: { icon: 'sync-outline', color: 'textMuted' },
   failed: { icon: 'alert-circle', color: 'danger' },
 };
 

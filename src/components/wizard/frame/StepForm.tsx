@@ -7,6 +7,7 @@ import { ConflictBanner } from '@/components/conflict/ConflictBanner';
 import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ScreenTitle } from '@/components/ScreenTitle';
 import { SummaryStep } from '@/components/summary/SummaryStep';
+import { useAnnouncement } from '@/components/useAnnouncement';
 import { type WizardStep, wizardSteps } from '@/shared/model/steps';
 import { useLayout } from '@/theme';
 import { useDraft } from '../draftContext';
@@ -31,12 +32,6 @@ const stepComponents: Record<WizardStep, ComponentType> = {
   summary: SummaryStep,
 };
 
-/** Restarts on a step change, and when the pad or a sheet closes and uncovers Send. */
-function StepTapGuard(): ReactNode {
-  const location = useDraft(({ step, requestedField }) => `${step} ${requestedField}`);
-  return <DoubleTapGuard key={location} />;
-}
-
 /** The current step and its footer. The title scrolls with the form, to make room for the keyboard. */
 export function StepForm(): ReactNode {
   const { t } = useTranslation();
@@ -47,6 +42,7 @@ export function StepForm(): ReactNode {
   const step = useDraft((state) => state.step);
   const conflictLocalId = useDraft((state) => (state.hasConflict ? state.localId : null));
   const Step = stepComponents[step];
+  useAnnouncement(t(`steps.${step}`));
 
   return (
     <View style={styles.form}>
@@ -72,7 +68,7 @@ export function StepForm(): ReactNode {
       >
         <WizardFooter />
       </KeyboardStickyView>
-      <StepTapGuard />
+      <DoubleTapGuard key={`guard ${step}`} />
     </View>
   );
 }

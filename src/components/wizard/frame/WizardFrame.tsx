@@ -11,7 +11,7 @@ import { StepForm } from './StepForm';
 import { StepPane } from './StepPane';
 import { useWizardExit } from './useWizardExit';
 
-/** `StepForm` keeps its place in the tree at any width, so rotation remounts no input or modal. */
+/** `StepForm` keeps its position in the tree at any width, so rotation remounts no input or modal. */
 export function WizardFrame(): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
