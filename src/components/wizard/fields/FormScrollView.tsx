@@ -1,7 +1,7 @@
-import { type ReactNode, useMemo, useRef } from 'react';
-import { Keyboard, type View } from 'react-native';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { Keyboard, StyleSheet, type View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
-import Animated, { css, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { ScreenScrollView } from '@/components/ScreenScrollView';
 import { fieldPaths } from '@/shared/model/fields';
 import { durationsMs, spacing } from '@/theme';
@@ -22,9 +22,12 @@ export function FormScrollView({
   keyboardAccessoryHeight,
   children,
 }: FormScrollViewProps): ReactNode {
-  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
+  const opacity = useSharedValue(0);
+
+  // Under Reduce Motion, `withTiming` sets the final value at once.
+  useEffect(() => opacity.set(withTiming(1, { duration: durationsMs.long })), [opacity]);
 
   const form = useMemo((): Form => {
     const inputRefs = new Map<string, InputRef>();
@@ -58,14 +61,11 @@ export function FormScrollView({
       ref={scrollViewRef}
       bottomOffset={keyboardAccessoryHeight + KEYBOARD_CLEARANCE}
     >
-      <Animated.View ref={contentRef} style={[styles.content, !isMotionReduced && styles.fadeIn]}>
+      <Animated.View ref={contentRef} style={[styles.content, { opacity }]}>
         <FormContext value={form}>{children}</FormContext>
       </Animated.View>
     </ScreenScrollView>
   );
 }
 
-const styles = css.create({
-  content: { gap: spacing.md },
-  fadeIn: { animationName: { from: { opacity: 0 } }, animationDuration: durationsMs.long },
-});
+const styles = StyleSheet.create({ content: { gap: spacing.md } });
