@@ -5,7 +5,7 @@ import { migrateDatabase, migrationScripts } from './migrations';
 import { createSql, runInTransaction, type Sql } from './sql';
 
 /** The group of tables that a write changes. */
-type ChangeTopic = 'services' | 'uploads' | 'accessLog' | 'cache';
+type ChangeTopic = 'services' | 'uploads' | 'accessLog' | 'officeCopies' | 'cache';
 
 /**
  * One connection that runs one operation at a time, in call order. An operation must not call

@@ -49,18 +49,18 @@ export function createOfficeCopyRepository({
         return row && JSON.parse(row.copy);
       }),
 
-    saveCopy: (copy) => database.write('cache', (sql) => saveCopy(sql, copy)),
+    saveCopy: (copy) => database.write('officeCopies', (sql) => saveCopy(sql, copy)),
 
     isPrefetchNeeded: (remoteId, version) =>
       database.read((sql) => isPrefetchNeeded(sql, remoteId, version)),
 
     savePrefetchedCopy: (copy) =>
-      database.write('cache', async (sql) => {
+      database.write('officeCopies', async (sql) => {
         if (await isPrefetchNeeded(sql, copy.remoteId, copy.version)) await saveCopy(sql, copy);
       }),
 
     markCopiesUsed: (remoteIds) =>
-      database.write('cache', async (sql) => {
+      database.write('officeCopies', async (sql) => {
         await sql.run(
           'UPDATE office_copies SET used_at = ? WHERE remote_id IN (SELECT value FROM json_each(?))',
           [clock.now().toISOString(), JSON.stringify(remoteIds)],
