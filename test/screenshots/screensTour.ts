@@ -142,7 +142,10 @@ async function tourConflict({ app, database, captureScreen, captureScrollingScre
   await app.openTab('queue');
   await app.waitForText(t('conflict.reload'));
   await captureScreen('queue-conflict');
+  await app.page.context().setOffline(true);
   await app.pressButton(t('conflict.reload'));
+  await captureScreen('conflict-offline');
+  await app.page.context().setOffline(false);
   await app.waitForText(t('conflict.sides.local'));
   await app.getControl('radio', /Cattedrale/).click();
   await captureScrollingScreen('conflict');

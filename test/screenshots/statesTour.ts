@@ -50,7 +50,6 @@ export async function tourStates(context: TourContext) {
   await app.waitForText('No matching service');
   await captureScreen('services-no-match');
   await app.pressButton('Clear search');
-  await tourFormErrors(context);
 
   await page.context().setOffline(true);
   await app.openTab('index');
@@ -71,12 +70,14 @@ export async function tourStates(context: TourContext) {
   await app.waitForText('No transfers or funerals in the next 7 days.');
   await captureScreen('today-empty');
   await app.openTab('services');
-  await app.pressButton(/^Delete draft: /);
-  await app.pressButton('Delete');
   await app.waitForText('No services yet');
   await captureScreen('services-empty');
-
   await page.context().setOffline(true);
+  await captureScreen('services-empty-offline');
+  await tourFormErrors(context);
+  await captureScreen('services-offline');
+
+  await app.openTab('index');
   await page.clock.setFixedTime(addDays(new Date(), 11));
   await page.reload();
   await app.waitForText(/^Connect within/);
