@@ -186,6 +186,17 @@ describe('names', () => {
     });
   });
 
+  it.each([
+    ['ROSA', confirmed],
+    ['ERI', disputed],
+  ])('rates %s when the MRZ has a K after it', (firstName, confidence) => {
+    const fields = parseMisreadCard(
+      { ROSA: firstName },
+      { [mrzNameRow]: `BELLINI<<${firstName}K<<K<<<<`, BLLRSO31C54G778E: '' },
+    );
+    expect(fields.firstName?.confidence).toBe(confidence);
+  });
+
   it('leaves given names that fill the MRZ unverified', () => {
     const card = createIdCardLines({
       ...deceasedCardData,
@@ -203,19 +214,23 @@ describe('names', () => {
 });
 
 describe('tax code', () => {
-  it.each(['BLLRS031C54G778E', '8LLRSO3IC546778E', 'BLLRSO031C54G778E', 'BLL RSO 31C54 G778E'])(
-    'reads %s',
-    (text) => {
-      expect(parseMisreadCard({}, { BLLRSO31C54G778E: text }).taxCode).toEqual({
-        value: 'BLLRSO31C54G778E',
-        confidence: confirmed,
-      });
-    },
-  );
+  it.each(['BLLRS031C54G778E', '8LLRSO3IC546778E', 'BLL RSO 31C54 G778E'])('reads %s', (text) => {
+    expect(parseMisreadCard({}, { BLLRSO31C54G778E: text }).taxCode).toEqual({
+      value: 'BLLRSO31C54G778E',
+      confidence: confirmed,
+    });
+  });
 
   it.each([')', '3'])('reads the check character J recognised as %s', (character) => {
     const fields = parseMisreadCard({}, { BLLRSO31C54G778E: `BLLRSO31C54G702${character}` });
     expect(fields.taxCode?.value).toBe('BLLRSO31C54G702J');
+  });
+
+  it('corrects a misread letter from the names', () => {
+    expect(parseMisreadCard({}, { BLLRSO31C54G778E: 'BLLASO31C54G778E' }).taxCode).toEqual({
+      value: 'BLLRSO31C54G778E',
+      confidence: disputed,
+    });
   });
 
   it('disputes a code that fails its check character', () => {

@@ -63,6 +63,14 @@ describe('confirmed values', () => {
     const values = confirmScan({ backLines: deceasedIdCard.backLines }, 'deceased', typedFields);
     expect(values['deceased.idDoc.issuer']).toBe(expectedIssuer);
   });
+
+  it.each([
+    ['clear the unread fields of another person', principalIdCard, ''],
+    ['keep the unread fields of the same person', deceasedIdCard, undefined],
+  ])('%s', (_description, previousLines, expectedResidence) => {
+    const values = confirmScan(licenceLines, 'deceased', confirmScan(previousLines, 'deceased'));
+    expect(values['deceased.residence']).toBe(expectedResidence);
+  });
 });
 
 describe('an unknown birth century', () => {
@@ -72,10 +80,12 @@ describe('an unknown birth century', () => {
     expect(confirmScan(lines, 'deceased')['deceased.birthDate']).toBe('');
   });
 
-  it('keeps the typed date', () => {
-    expect(
-      confirmScan(lines, 'deceased', { 'deceased.birthDate': '14/3/1925' })['deceased.birthDate'],
-    ).toBe('14/3/1925');
+  it.each([
+    ['keeps a typed date in either century', '14/3/1925', '14/3/1925'],
+    ['clears any other typed date', '2/7/1962', ''],
+  ])('%s', (_description, typedDate, expectedDate) => {
+    const values = confirmScan(lines, 'deceased', { 'deceased.birthDate': typedDate });
+    expect(values['deceased.birthDate']).toBe(expectedDate);
   });
 
   it('gives a principal the date of an adult', () => {

@@ -1,12 +1,14 @@
+import { intersection } from 'es-toolkit/array';
 import { ADULT_AGE_YEARS } from '@/intake/autofill/taxCodeAutofill';
+import { parseDateInput } from '@/lib/parseDateInput';
 import { parseField } from '@/lib/parseField';
-import { capitalizeName, capitalizePlace } from '@/lib/capitalization';
 import type { FieldPathOfKind } from '@/shared/model/fields';
 import type { PersonRole } from '@/shared/model/serviceContent';
 import type { DraftFields } from '@/shared/model/serviceDraft';
 import type { IssueDetail } from '@/shared/rules/issue';
-import { computeAge, formatNumericDate } from '@/shared/time/calendarDate';
+import { computeAge } from '@/shared/time/calendarDate';
 import { REVIEW_THRESHOLD } from './confidence';
+import { formatScannedValue } from './formatScannedValue';
 import type { ScannedDocument, ScannedFieldName } from './scannedDocument';
 
 type ReviewPath = FieldPathOfKind<'text' | 'code' | 'date' | 'sex'>;
@@ -31,11 +33,8 @@ interface ReviewContext {
   currentDate: string;
 }
 
-/** A licence's issuer, such as MIT-UCO or MC-TS. */
-const ACRONYM_PATTERN = /^M[A-Z]{1,3}-/;
-/** Electronic or paper. Both print the municipality's name alone. */
-const ITALIAN_CARD_NUMBER_PATTERN = /^(?:C[A-Z]\d{5}[A-Z]{2}|A[A-Z]\d{7})$/;
-const AUTHORITY_PATTERN = /\b(?:COMUNE|CONSOLATO|AMBASCIATA|MINISTE?RO)\b/;
+/** One of these can differ by a typing error. */
+const IDENTITY_FIELDS: ScannedFieldName[] = ['lastName', 'firstName', 'birthDate'];
 /** No scanned field is a date-time. */
 const UNUSED_TIME_ZONE = 'UTC';
 
@@ -54,34 +53,6 @@ function listTargets(person: PersonRole): [ScannedFieldName, ReviewPath | null][
     ['issueDate', `${person}.idDoc.issueDate`],
     ['expiryDate', `${person}.idDoc.expiryDate`],
   ];
-}
-
-function formatIssuer(issuer: string, { type, fields }: ScannedDocument): string {
-  if (ACRONYM_PATTERN.test(issuer)) return issuer;
-  const isMunicipality =
-    type === 'id_card' &&
-    ITALIAN_CARD_NUMBER_PATTERN.test(fields.documentNumber?.value ?? '') &&
-    !AUTHORITY_PATTERN.test(issuer);
-  return `${isMunicipality ? 'Comune di ' : ''}${capitalizePlace(issuer)}`;
-}
-
-function formatValue(name: ScannedFieldName, value: string, scan: ScannedDocument): string {
-  switch (name) {
-    case 'lastName':
-    case 'firstName':
-      return capitalizeName(value);
-    case 'birthPlace':
-    case 'address':
-      return value.split(', ').map(capitalizePlace).join(', ');
-    case 'issuer':
-      return formatIssuer(value, scan);
-    case 'birthDate':
-    case 'issueDate':
-    case 'expiryDate':
-      return formatNumericDate(value);
-    default:
-      return value;
-  }
 }
 
 export function isDocumentItem({ path }: Pick<ReviewItem, 'path'>): boolean {
@@ -108,47 +79,49 @@ export function replacesDraftText({
   return draftText.trim() !== '' && normalizeText(text) !== normalizeText(draftText);
 }
 
-function isAnotherDocument(
-  { type, fields }: ScannedDocument,
-  { person, draftFields }: ReviewContext,
-): boolean {
-  if (type === 'health_card') return false;
-  const path = `${person}.idDoc.number` as const;
-  const draftText = draftFields[path];
-  return (
-    (draftFields[`${person}.idDoc.type`] ?? type) !== type ||
-    replacesDraftText({ path, draftText, text: fields.documentNumber?.value ?? draftText })
-  );
+function createItem(
+  name: ScannedFieldName,
+  path: ReviewPath,
+  scan: ScannedDocument,
+  { person, draftFields, currentDate }: ReviewContext,
+): ReviewItem {
+  const draftText = draftFields[path] ?? '';
+  const item = { name, path, draftText, text: '', confidence: null, dateChoices: [] };
+  const field = scan.fields[name];
+  if (!field) return item;
+
+  const { value, alternativeValue, confidence } = field;
+  const isCenturyUnknown =
+    alternativeValue &&
+    (person === 'deceased' || computeAge(alternativeValue, currentDate) >= ADULT_AGE_YEARS);
+  if (!isCenturyUnknown)
+    return { ...item, text: formatScannedValue(name, value, scan), confidence };
+
+  const dateChoices = [value, alternativeValue];
+  const isChosen = dateChoices.includes(parseDateInput(draftText) ?? '');
+  return { ...item, text: isChosen ? draftText : '', dateChoices };
 }
 
+/**
+ * Lists the scanned fields. When the scan replaces another person or another document, it also
+ * lists as empty the unread fields that would otherwise keep the previous values.
+ */
 export function listReviewItems(scan: ScannedDocument, context: ReviewContext): ReviewItem[] {
-  const { person, draftFields, currentDate } = context;
-  return listTargets(person).flatMap(([name, path]): ReviewItem[] => {
-    if (!path) return [];
-    const item = {
-      name,
-      path,
-      draftText: draftFields[path] ?? '',
-      confidence: null,
-      dateChoices: [],
-    };
-    const field = scan.fields[name];
-    if (!field) {
-      // An unread field must not keep the value of the document that this one replaces.
-      const isStale =
-        item.draftText !== '' && isDocumentItem(item) && isAnotherDocument(scan, context);
-      return isStale ? [{ ...item, text: '' }] : [];
-    }
+  const { type, fields } = scan;
+  const items = listTargets(context.person).flatMap(([name, path]) =>
+    path ? createItem(name, path, scan, context) : [],
+  );
+  const replacedNames = items
+    .filter((item) => fields[item.name] && replacesDraftText(item))
+    .map(({ name }) => name);
+  const draftType = context.draftFields[`${context.person}.idDoc.type`] ?? type;
 
-    const { value, alternativeValue, confidence } = field;
-    if (
-      alternativeValue &&
-      (person === 'deceased' || computeAge(alternativeValue, currentDate) >= ADULT_AGE_YEARS)
-    ) {
-      return [{ ...item, text: item.draftText, dateChoices: [value, alternativeValue] }];
-    }
-    return [{ ...item, text: formatValue(name, value, scan), confidence }];
-  });
+  const isAnotherPerson = intersection(replacedNames, IDENTITY_FIELDS).length >= 2;
+  const isAnotherDocument =
+    type !== 'health_card' && (draftType !== type || replacedNames.includes('documentNumber'));
+  const isStale = (item: ReviewItem): boolean =>
+    item.draftText !== '' && (isAnotherPerson || (isAnotherDocument && isDocumentItem(item)));
+  return items.filter((item) => fields[item.name] !== undefined || isStale(item));
 }
 
 /** Returns what Confirm writes to the draft. A health card leaves the identity document as it is. */

@@ -1,4 +1,4 @@
-import { encodeFirstName, encodeLastName } from '@/shared/rules/taxCode';
+import { computeCheckCharacter, encodeFirstName, encodeLastName } from '@/shared/rules/taxCode';
 import { confidenceLevels } from '../confidence';
 import type { FullName } from '../mrz/mrzNames';
 import type { Side } from '../readSide';
@@ -20,6 +20,14 @@ export function matchesTaxCode(
     : taxCode?.slice(3, 6) === encodeFirstName(name);
 }
 
+/** The names give the first six letters, so they can correct a code that fails its check. */
+function repairTaxCode(value: string, lastName = '', firstName = ''): ScannedField {
+  const repairedValue = encodeLastName(lastName) + encodeFirstName(firstName) + value.slice(6);
+  const isRepaired =
+    lastName && firstName && repairedValue.endsWith(computeCheckCharacter(repairedValue));
+  return { value: isRepaired ? repairedValue : value, confidence: confidenceLevels.disputed };
+}
+
 export function resolveTaxCode(
   sides: Side[],
   { lastName, firstName }: ScannedFields,
@@ -27,7 +35,7 @@ export function resolveTaxCode(
   const taxCode = findValidTaxCode(sides) ?? sides.find((side) => side.taxCode)?.taxCode;
   if (!taxCode) return undefined;
   const { value, decoded } = taxCode;
-  if (!decoded) return { value, confidence: confidenceLevels.disputed };
+  if (!decoded) return repairTaxCode(value, lastName?.value, firstName?.value);
 
   const birthDates = sides
     .flatMap(({ printed, mrz }) => [printed.birthDate, mrz?.birthDate])

@@ -13,6 +13,8 @@ const MIN_PADDING_FILLER_RATIO = 0.8;
 /** No name follows four fillers, or three and a single letter. */
 const PADDING_PATTERN = /<<<[A-Z]?</;
 const TRAILING_FILLERS_PATTERN = new RegExp(`(?:<|[KCQ]{3}|EEE|SSS|LLL)[<${FILLER_LETTERS}]*$`);
+/** The first filler, read as K. ERIK, JACK, FRANK and MARK end in a K of their own. */
+const FILLER_K_PATTERN = /(?<![ICNR])K$/;
 /** What `<<` becomes with a filler misread, added or lost, likeliest first. `?` is a misread one. */
 const DAMAGED_SEPARATORS = ['<?', '<?<', '<??', '<?<?', '?<', '??', '?<?', '?<?<', '<'].map(
   (separator) => new RegExp(`(?=(${separator.replaceAll('?', '[KSCE]')}))`, 'g'),
@@ -50,7 +52,8 @@ function listInterpretations(nameText: string): FullName[] {
     !/([A-Z])\1\1|<K+\b/.test(nameText);
   return names.flatMap((name) => {
     const trimmed = { ...name, firstName: name.firstName.replace(TRAILING_FILLERS_PATTERN, '') };
-    return isPaddingClean ? [name, trimmed] : [trimmed, name];
+    const withoutFinalK = { ...name, firstName: trimmed.firstName.replace(FILLER_K_PATTERN, '') };
+    return isPaddingClean ? [name, trimmed] : [trimmed, name, withoutFinalK];
   });
 }
 

@@ -58,10 +58,7 @@ function readNumber(parts: MrzParts): Reading {
   const isItalianCard = rowCount === 3 && numberText.startsWith('C');
   if (issuingState === 'ITA' && (isItalianCard || rowCount === 2)) {
     const shape = `${isItalianCard ? ID_CARD_NUMBER_SHAPE : PASSPORT_NUMBER_SHAPE}9`;
-    const repairs = [shape.length, shape.length + 1].flatMap((length) =>
-      fitShape(numberText.slice(0, length), shape).slice(0, 1),
-    );
-    const value = findValidNumber(repairs);
+    const value = findValidNumber(fitShape(numberText.slice(0, shape.length), shape).slice(0, 1));
     if (value) return { value, isChecked: numberText.startsWith(value) };
   }
   // An O after a digit is more likely a zero, even where the check digit accepts both.

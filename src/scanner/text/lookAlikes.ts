@@ -1,5 +1,3 @@
-import { uniq } from 'es-toolkit/array';
-
 /** The characters that recognition confuses with each digit, from 0 to 9, likeliest first. */
 const LOOK_ALIKES = ['OQD', 'IL|', 'Z', 'J', 'A', 'S$', 'G', 'T/', 'B', ''];
 /** A text that needs a larger share of its characters replaced to fit a shape is some other text. */
@@ -34,30 +32,19 @@ function listOptions(character: string, slot: string): string[] {
   return slot === '*' && isLetter ? [character, ...digits] : digits;
 }
 
-function substituteCharacters(text: string, shape: string): string[] {
-  const options = Array.from(shape, (slot, index) => listOptions(text.charAt(index), slot));
-  const substitutions = options.filter((list, index) => !list.includes(text.charAt(index)));
-  if (text.length !== shape.length || substitutions.length > MAX_SUBSTITUTION_RATIO * shape.length)
-    return [];
-  return options.reduce(
-    (prefixes, list) => prefixes.flatMap((prefix) => list.map((option) => prefix + option)),
-    [''],
-  );
-}
-
 /**
  * Lists the codes of the given shape that `text` can be a misreading of, likeliest first. In
  * `shape`, `A` is a letter, `9` a digit and `*` either.
  */
 export function fitShape(text: string, shape: string): string[] {
   const code = text.replaceAll('l', '1').toUpperCase();
-  if (code.length !== shape.length + 1) return substituteCharacters(code, shape);
+  if (code.length !== shape.length) return [];
 
-  // An undecided recogniser emits both readings of one character, such as `O0`.
-  const shortenedCodes = Array.from(code).flatMap((character, index) =>
-    [code.charAt(index - 1), code.charAt(index + 1)].includes(findSimilarDigit(character) ?? '?')
-      ? [code.slice(0, index) + code.slice(index + 1)]
-      : [],
+  const options = Array.from(shape, (slot, index) => listOptions(code.charAt(index), slot));
+  const substitutions = options.filter((list, index) => !list.includes(code.charAt(index)));
+  if (substitutions.length > MAX_SUBSTITUTION_RATIO * shape.length) return [];
+  return options.reduce(
+    (prefixes, list) => prefixes.flatMap((prefix) => list.map((option) => prefix + option)),
+    [''],
   );
-  return uniq(shortenedCodes.flatMap((shortened) => substituteCharacters(shortened, shape)));
 }

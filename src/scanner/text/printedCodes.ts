@@ -1,4 +1,4 @@
-import { sortBy, uniq } from 'es-toolkit/array';
+import { windowed } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 import { deburr } from 'es-toolkit/string';
 import { type DecodedTaxCode, decodeTaxCode } from '@/shared/rules/taxCode';
@@ -15,7 +15,7 @@ const MIN_DIGIT_COUNT = 3;
 const PROSE_OR_DATE_PATTERN = /[a-z]{3}|\/.*\//;
 /** A tax code is sometimes printed in four groups. */
 const MAX_WORD_COUNT = 4;
-/** Each candidate can have thousands of repairs, so this bounds the work on a page of codes. */
+/** Each candidate can have hundreds of repairs, so this bounds the work on a page of codes. */
 const MAX_CANDIDATE_COUNT = 10;
 
 export interface PrintedTaxCode {
@@ -24,21 +24,21 @@ export interface PrintedTaxCode {
   decoded: DecodedTaxCode | null;
 }
 
-/** Lists the codes of `shape` in `texts`. A code in one word comes before one with spaces. */
-export function findCodes(texts: string[], shape: string): string[] {
+/** Lists each word, then each run of adjacent words, with its spaces removed. */
+function listPhrases(texts: string[]): string[] {
   const wordLists = texts
     .flatMap((text) => deburr(text).split(/[^\w|/$ ]+/))
     .map((run) => run.trim().split(' '));
-  const phrases = wordLists.flatMap((words) =>
-    words.flatMap((_word, index) =>
-      range(1, MAX_WORD_COUNT + 1).map((wordCount) => words.slice(index, index + wordCount)),
-    ),
-  );
-  return uniq(sortBy(phrases, [(words) => words.length]).map((words) => words.join('')))
-    .filter(({ length }) => length === shape.length || length === shape.length + 1)
-    .filter(
-      (phrase) => countDigits(phrase) >= MIN_DIGIT_COUNT && !PROSE_OR_DATE_PATTERN.test(phrase),
-    )
+  return range(1, MAX_WORD_COUNT + 1)
+    .flatMap((wordCount) => wordLists.flatMap((words) => windowed(words, wordCount)))
+    .map((words) => words.join(''));
+}
+
+/** Lists the codes of `shape` in `texts`. A code in one word comes before one with spaces. */
+export function findCodes(texts: string[], shape: string): string[] {
+  return listPhrases(texts)
+    .filter((phrase) => phrase.length === shape.length && countDigits(phrase) >= MIN_DIGIT_COUNT)
+    .filter((phrase) => !PROSE_OR_DATE_PATTERN.test(phrase))
     .slice(0, MAX_CANDIDATE_COUNT)
     .flatMap((phrase) => fitShape(phrase, shape));
 }
@@ -61,6 +61,6 @@ export function findTaxCode(texts: string[], currentDate: string): PrintedTaxCod
   );
   return (
     candidates.find(({ decoded }) => decoded) ??
-    candidates.find(({ value }) => /^[A-Z]{6}\d\d[A-Z]\d\d[A-Z]\d{3}/.test(value))
+    candidates.find(({ value }) => /^[A-Z]{6}\d\d[A-Z]\d\d[A-Z]\d{3}[A-Z]$/.test(value))
   );
 }
