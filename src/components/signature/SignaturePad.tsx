@@ -132,6 +132,7 @@ export function SignaturePad({ signer, ruleSet, onSave, onClose }: SignaturePadP
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -spacing.md },
-  clearButton: { flexGrow: 1, flexShrink: 1, maxWidth: 200 },
-  confirmButton: { flexGrow: 4, flexShrink: 1, maxWidth: 320 },
+  // With the default padding, the labels break in mid-word at the largest font size.
+  clearButton: { flexGrow: 1, flexShrink: 1, maxWidth: 200, paddingHorizontal: spacing.xs },
+  confirmButton: { flexGrow: 3, flexShrink: 1, maxWidth: 320, paddingHorizontal: spacing.xs },
 });
