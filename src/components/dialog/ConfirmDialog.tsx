@@ -13,7 +13,6 @@ interface ConfirmDialogProps extends ConfirmOptions {
   onAnswer: (isConfirmed: boolean) => void;
 }
 
-/** A tap on the scrim does nothing: it may be the second tap of the one that opened the dialog. */
 export function ConfirmDialog({
   title,
   message,

@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable';
 /** The bar does not scroll, so at a large font size it must leave room for the list. */
 const singleLineProps = { numberOfLines: 1, maxFontSizeMultiplier: REDUCED_FONT_MULTIPLIER };
 
-/** Resumes the current home's latest draft. Place it after a list: it overlaps the list's end. */
+/** Resumes the current home's latest draft. Render it after a list: it overlaps the list's end. */
 export function ContinueDraftBar(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -6,7 +6,8 @@ type PickerMode = DateTimePickerProps['mode'];
 // The native pickers work with instants in the device's time zone. A date is given at noon, and a
 // time on a day with no daylight-saving change, so that neither can shift.
 const NOON = '12:00';
-const TIME_REFERENCE_DATE = '2001-01-10';
+/** In this year, because Hermes applies the zone's current standard offset to every date. */
+const TIME_REFERENCE_DATE = `${new Date().getFullYear()}-01-10`;
 
 /** Android crashes on an earlier date. */
 const MINIMUM_DATE = '1900-01-01';

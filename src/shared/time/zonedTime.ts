@@ -5,7 +5,7 @@ import { memoize } from 'es-toolkit/function';
 // device's own daylight saving skips. Intl has no such step.
 
 /** What a clock and a calendar show in some time zone: `YYYY-MM-DD` and `HH:mm`. */
-export interface WallTime {
+interface WallTime {
   date: string;
   time: string;
 }
