@@ -2,6 +2,8 @@ import { type SqlConnection, WrongDatabaseKeyError } from './sqlDriver';
 
 const KEY_PATTERN = /^[0-9a-f]{64}$/i;
 const BUSY_TIMEOUT_MS = 5000;
+/** With the default 2 MB, each search of thousands of services decrypts their pages again. */
+const PAGE_CACHE_KIB = 16_000;
 
 /** Applies the SQLCipher key to a new connection. On failure it closes the connection. */
 export async function unlockDatabase(connection: SqlConnection, keyHex: string): Promise<void> {
@@ -13,6 +15,7 @@ export async function unlockDatabase(connection: SqlConnection, keyHex: string):
       PRAGMA foreign_keys = ON;
       PRAGMA secure_delete = ON;
       PRAGMA busy_timeout = ${BUSY_TIMEOUT_MS};
+      PRAGMA cache_size = -${PAGE_CACHE_KIB};
     `);
   } catch (error) {
     await connection.close();
