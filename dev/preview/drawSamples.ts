@@ -71,7 +71,7 @@ export function drawCardOnTable(context: Context, lines: RecognizedLine[], isFro
   const { width, height } = context.canvas;
   fillGradient(context, context.canvas, ['#4A3B2F', '#2A211B']);
 
-  const scale = 0.8 * Math.min(width / CARD.width, height / CARD.height);
+  const scale = 0.66 * Math.min(width / CARD.width, height / CARD.height);
   context.save();
   context.translate(width / 2, height / 2);
   context.rotate(-0.012);

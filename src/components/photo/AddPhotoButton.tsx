@@ -5,7 +5,7 @@ import type { PhotoResult } from '@/intake/photo/preparePhoto';
 import { useDependencies } from '@/startup/runtimeHooks';
 import { Button } from '../Button';
 import { Card } from '../Card';
-import { useConfirm } from '../dialog/useConfirm';
+import { useAlert } from '../dialog/useAlert';
 import { Row } from '../Row';
 import { Sheet } from '../Sheet';
 import { usePressGuard } from '../usePressGuard';
@@ -16,7 +16,7 @@ import { PhotoCameraModal } from './PhotoCameraModal';
 export function AddPhotoButton(): ReactNode {
   const { t } = useTranslation();
   const dependencies = useDependencies();
-  const confirm = useConfirm();
+  const showAlert = useAlert();
   const { setPhoto, flush } = useDraftActions();
   const localId = useDraft((state) => state.localId);
   const hasPhoto = useDraft((state) => state.draft.photo !== null);
@@ -30,12 +30,8 @@ export function AddPhotoButton(): ReactNode {
       setPhoto(result.photo, result.jpegBytes);
       return;
     }
-    void confirm({
-      title: t(`photo.problems.${result.problem}.title`),
-      message: t(`photo.problems.${result.problem}.message`),
-      confirmLabel: t('common.close'),
-      cancelLabel: null,
-    });
+    const { problem } = result;
+    void showAlert(t(`photo.problems.${problem}.title`), t(`photo.problems.${problem}.message`));
   }
 
   const gallery = usePressGuard(async () => {

@@ -4,7 +4,8 @@ import { createStyles, radii } from '@/theme';
 
 /** 85.6 by 54 mm. A passport page and an open paper card are close to it. */
 const CARD_ASPECT_RATIO = 85.6 / 54;
-const FILL_RATIO = 0.9;
+/** A card in a larger frame is nearer than most phone cameras can focus. */
+const FILL_RATIO = 0.72;
 const CORNER_LENGTH = 36;
 const CORNER_THICKNESS = 3;
 

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import type { ScanStep } from '@/scanner/scanFlow';
 import type { PersonRole } from '@/shared/model/serviceContent';
 import { useConfirmDiscard } from '../dialog/useConfirmDiscard';
+import { DoubleTapGuard } from '../DoubleTapGuard';
 import { ModalFrame } from '../ModalFrame';
 import { DocumentCapture } from './DocumentCapture';
 import { ScanReview } from './ScanReview';
@@ -40,6 +41,8 @@ export function ScannerModal({ person, onClose }: ScannerModalProps): ReactNode 
       ) : (
         <DocumentCapture person={person} step={step} onStepChange={setStep} onClose={onClose} />
       )}
+      {/* Confirm appears in the position of Skip. */}
+      <DoubleTapGuard key={step.name} />
     </ModalFrame>
   );
 }

@@ -17,7 +17,8 @@ export const scanner = {
   problems: {
     illegible: {
       title: "Couldn't read the photo",
-      message: 'Fill the frame and hold still. In low light, turn on the torch.',
+      message:
+        'Hold still, a little further away if it looks blurred. In low light, turn on the torch.',
     },
     unknown_document: {
       title: 'No identity document found',

@@ -19,7 +19,8 @@ export const scanner: typeof en = {
   problems: {
     illegible: {
       title: 'Foto non leggibile',
-      message: 'Riempi la cornice e tieni fermo. Con poca luce, accendi la torcia.',
+      message:
+        'Tieni fermo e, se è sfocata, allontanati un poco. Con poca luce, accendi la torcia.',
     },
     unknown_document: {
       title: 'Documento non riconosciuto',
