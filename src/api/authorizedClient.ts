@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit/function';
+import { HOME_FORBIDDEN_CODE } from '@/shared/contract/common';
 import { getApiFailure } from './apiError';
 import type { HttpClient } from './httpClient';
 
@@ -21,7 +23,12 @@ export function createAuthorizedClient(
       try {
         return await httpClient.sendRequest({ ...request, accessToken });
       } catch (error) {
-        if (getApiFailure(error)?.kind !== 'unauthorized') throw error;
+        const failure = getApiFailure(error);
+        if (failure?.kind === 'refused' && failure.code === HOME_FORBIDDEN_CODE) {
+          // A refresh also updates the session's list of homes.
+          await tokenProvider.refreshAccessToken(accessToken).catch(noop);
+        }
+        if (failure?.kind !== 'unauthorized') throw error;
         const refreshedToken = await tokenProvider.refreshAccessToken(accessToken);
         return httpClient.sendRequest({ ...request, accessToken: refreshedToken });
       }
