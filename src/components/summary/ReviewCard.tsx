@@ -40,7 +40,15 @@ export function ReviewCard({
   children,
 }: ReviewCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayout();
   const stepName = t(`steps.${step}`);
+  const subtitleText = subtitle ? (
+    <AppText key="subtitle" variant="caption" color="textMuted">
+      {subtitle}
+    </AppText>
+  ) : null;
+  // A compact header has no room for the subtitle between the photo and the button.
+  const rows = Children.toArray([isCompact && subtitleText, children]);
   return (
     <Card>
       <View style={styles.header}>
@@ -50,11 +58,7 @@ export function ReviewCard({
             {stepName}
           </AppText>
           <AppText variant="bodyStrong">{headline}</AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="textMuted">
-              {subtitle}
-            </AppText>
-          ) : null}
+          {!isCompact && subtitleText}
         </View>
         {onEdit ? (
           <EditStepButton stepName={stepName} onPress={() => onEdit(step)} />
@@ -62,7 +66,7 @@ export function ReviewCard({
           readOnlyAction
         )}
       </View>
-      {Children.toArray(children).length > 0 && <View style={styles.rows}>{children}</View>}
+      {rows.length > 0 && <View style={styles.rows}>{rows}</View>}
     </Card>
   );
 }

@@ -55,26 +55,23 @@ export function StepReview({
   );
 }
 
-/** A value that does not fit beside its label moves under it whole, so no code or email is split. */
 function EntryRow({ label, text, isMono, detail }: ReviewEntry): ReactNode {
   const { isCompact } = useLayout();
+  // An email address that does not fit beside its label moves under it, and is not split.
+  const valueStyle = text.includes('@') ? styles.wholeValue : styles.value;
   return (
-    <View accessible style={styles.row}>
-      <AppText
-        variant="caption"
-        color="textMuted"
-        style={isCompact ? styles.fullLine : styles.label}
-      >
+    <View accessible style={!isCompact && styles.row}>
+      <AppText variant="caption" color="textMuted" style={!isCompact && styles.label}>
         {label}
       </AppText>
-      <AppText variant={isMono ? 'mono' : 'body'} style={styles.value}>
-        {text}
-      </AppText>
-      {detail ? (
-        <AppText variant="caption" color="textMuted" style={styles.fullLine}>
-          {detail}
-        </AppText>
-      ) : null}
+      <View style={!isCompact && valueStyle}>
+        {text ? <AppText variant={isMono ? 'mono' : 'body'}>{text}</AppText> : null}
+        {detail ? (
+          <AppText variant="caption" color="textMuted">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
     </View>
   );
 }
@@ -82,6 +79,6 @@ function EntryRow({ label, text, isMono, detail }: ReviewEntry): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   label: { width: '40%', maxWidth: 230, paddingTop: 2 },
-  value: { maxWidth: '100%' },
-  fullLine: { width: '100%', paddingTop: 2 },
+  value: { flex: 1 },
+  wholeValue: { maxWidth: '100%' },
 });

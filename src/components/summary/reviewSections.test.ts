@@ -23,7 +23,7 @@ function buildSection(step: FormStep, values: FieldValues = {}, language: Langua
 it("lists every answer of a step under the person's name, and no unanswered field", () => {
   expect(buildSection('principal', { 'principal.birthPlace': 'Trieste' })).toEqual({
     headline: 'Marco Ferrante',
-    subtitle: 'Born in Trieste on 2 July 1962 · 64 years old',
+    subtitle: 'Born in Trieste on 2 July 1962, 64 years old',
     texts: {
       Relationship: 'Child',
       'Tax code': 'FRRMRC62L02L424N',
@@ -43,7 +43,7 @@ it('combines the fields of an ID document in one entry', () => {
   });
   expect(section).toMatchObject({
     texts: { Passport: 'YA0000001' },
-    detail: 'Questura di Trieste\nIssued 01/02/2021 · Valid until 31/01/2031',
+    detail: 'Questura di Trieste\nIssued 01/02/2021\nValid until 31/01/2031',
   });
 });
 
@@ -56,7 +56,7 @@ it('writes options and dates in Italian', () => {
 
 it('gives the age of the deceased at death and not today', () => {
   const { subtitle } = buildSection('deceased', { 'deceased.birthDate': '1927-01-08' });
-  expect(subtitle).toMatch(/8 January 1927 · 99 years old$/);
+  expect(subtitle).toMatch(/8 January 1927, 99 years old$/);
 });
 
 it('gives no age for a birth after the death', () => {

@@ -28,7 +28,7 @@ export interface ReviewEntry {
   label: string;
   text: string;
   isMono?: boolean;
-  /** A smaller line under the entry. */
+  /** Smaller lines under `text`. */
   detail?: string;
 }
 
@@ -76,11 +76,11 @@ function buildIdDocumentEntry(
   { type, number, issuer, issueDate, expiryDate }: ServiceContent[PersonRole]['idDoc'],
   { t, language }: ReviewContext,
 ): ReviewEntry | null {
-  const dates = compact([
+  const detail = compact([
+    issuer,
     issueDate && t('summary.issuedOn', { date: formatNumericDate(issueDate) }),
     expiryDate && t('summary.validUntil', { date: formatNumericDate(expiryDate) }),
-  ]).join(' · ');
-  const detail = compact([issuer, dates]).join('\n');
+  ]).join('\n');
   if (!type && !number && !detail) return null;
   const label = type
     ? optionLabels[language].idDocumentType[type]
@@ -106,7 +106,7 @@ function formatBirth(
   return compact([
     details && t('summary.birth', { details }),
     age !== null && t('common.age', { count: age }),
-  ]).join(' · ');
+  ]).join(', ');
 }
 
 function listAnsweredFields(content: ServiceContent, step: FormStep): FieldPath[] {
