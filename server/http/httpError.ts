@@ -1,3 +1,4 @@
+import { HOME_FORBIDDEN_CODE } from '@/shared/contract/common';
 import { HASH_MISMATCH_CODE } from '@/shared/contract/media';
 
 const statusCodes = {
@@ -5,7 +6,7 @@ const statusCodes = {
   [HASH_MISMATCH_CODE]: 400,
   invalid_credentials: 401,
   unauthorized: 401,
-  home_forbidden: 403,
+  [HOME_FORBIDDEN_CODE]: 403,
   not_found: 404,
   service_not_found: 404,
   request_timeout: 408,
