@@ -18,6 +18,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.useFakeTimers();
+
 async function renderWithProviders(element: ReactNode) {
   render(
     <I18nextProvider i18n={createI18n('en')}>

@@ -1,5 +1,5 @@
 import { nativeModules } from '../mocks/nativeModules';
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 import { registeredTasks } from '../mocks/backgroundTaskMock';
 import { loadEntryFile } from './loadEntryFile';
@@ -13,6 +13,10 @@ async function launchApp() {
   const RootComponent = getRootComponent();
   render(<RootComponent />);
   await screen.findByRole('button', { name: 'Sign in' }, { timeout: 60_000 });
+  // The guard's timer would otherwise update the tree outside act().
+  await waitFor(() => expect(screen.queryByTestId('double-tap-guard')).not.toBeOnTheScreen(), {
+    timeout: 60_000,
+  });
 }
 
 describe('the first launch of the production entry', () => {
