@@ -54,6 +54,7 @@ export function createScreenCapture(page: Page, outputDirectory: string) {
 
   /** Captures the top view from its start, in overlapping screenshots. */
   async function captureScrollingScreen(name: string) {
+    await waitUntilIdle(page);
     await scrollTopView(page, -100);
     do await captureScreen(name);
     while ((await scrollTopView(page, 0.9)) > MIN_SCROLL_DISTANCE);

@@ -45,10 +45,10 @@ export const OfficeCopyView = memo(function OfficeCopyView({
           <StepReview step="principal" {...review} />
           {!isWide && documents}
           <StepReview step="deceased" {...review} />
-          <StepReview step="death" {...review} />
         </View>
         <View style={columnStyle}>
           {isWide && documents}
+          <StepReview step="death" {...review} />
           <ProceduresReview {...review} />
           <FamilyReview {...review} />
           <SignaturesReview {...review} />
