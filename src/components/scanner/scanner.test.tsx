@@ -101,7 +101,7 @@ describe('a photo', () => {
     ['No identity document found', receiptLines],
     ['This is the same side again', deceasedIdCard.frontLines],
     ['These sides seem to be of two different people', principalIdCard.backLines],
-    ["That photo didn't work", new Error('Recognition failed')],
+    ["The photo couldn't be taken", new Error('Recognition failed')],
     ['Check the details', deceasedIdCard.backLines],
   ])('is deleted by the time the screen says: %s', async (message, lines) => {
     const app = await scanFront();
