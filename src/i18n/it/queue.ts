@@ -4,10 +4,10 @@ export const queue: typeof en = {
   title: 'Coda di invio',
   retryNow: 'Riprova ora',
   sections: { needsYou: 'Da sistemare', waiting: 'In attesa' },
-  queued: { today: 'In coda dalle {{time}}', earlier: 'In coda dal {{date}}, ore {{time}}' },
+  queued: { today: 'In coda dalle {{time}}', earlier: 'In coda dal giorno {{date}}, ore {{time}}' },
   returned: {
     today: 'Restituito alle {{time}}',
-    earlier: 'Restituito il {{date}} alle {{time}}',
+    earlier: 'Restituito in data {{date}} alle {{time}}',
   },
   reference: 'Rif. {{reference}}',
   tooLarge:
