@@ -62,7 +62,7 @@ export function createOfficeCache(
       const items = await api.getSchedule(homeId, window);
       await schedules.saveSchedule(homeId, items, window.to);
       await serviceList.replaceFirstPage(homeId, await api.listServices(homeId));
-      await officeCopies.prefetch(homeId, items);
+      await officeCopies.prefetchCopies(homeId, items);
     },
 
     deleteExpiredData: (homeIds) => deleteExpiredOfficeData(database, clock.now(), homeIds),

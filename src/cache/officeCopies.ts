@@ -22,13 +22,13 @@ export type OfficeCopyResult =
 
 export interface OfficeCopies {
   /** Asks the server, then the cache. An open from the cache is buffered in the access log. */
-  open(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
+  openCopy(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
   /** Asks only the server, and caches its answer. */
-  download(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
+  downloadCopy(homeId: string, remoteId: string): Promise<OfficeCopyResult>;
   /** Reads only the cache. */
-  find(homeId: string, remoteId: string): Promise<OfficeCopy | null>;
+  findCopy(homeId: string, remoteId: string): Promise<OfficeCopy | null>;
   /** Caches the scheduled services that are missing or outdated. Rejects with an `ApiError`. */
-  prefetch(homeId: string, schedule: ScheduleItem[]): Promise<void>;
+  prefetchCopies(homeId: string, schedule: ScheduleItem[]): Promise<void>;
 }
 
 interface OfficeCopiesOptions {
@@ -59,7 +59,7 @@ export function createOfficeCopies({
     }
   }
 
-  async function download(homeId: string, remoteId: string): Promise<OfficeCopyResult> {
+  async function downloadCopy(homeId: string, remoteId: string): Promise<OfficeCopyResult> {
     try {
       const copy = await requestCopy(homeId, remoteId, 'open');
       if (!copy) return { kind: 'gone' };
@@ -79,14 +79,14 @@ export function createOfficeCopies({
   }
 
   return {
-    download,
-    find: repository.findCopy,
+    downloadCopy,
+    findCopy: repository.findCopy,
 
-    async open(homeId, remoteId) {
+    async openCopy(homeId, remoteId) {
       const cachedCopy = await repository.findCopy(homeId, remoteId);
-      if (!cachedCopy) return download(homeId, remoteId);
+      if (!cachedCopy) return downloadCopy(homeId, remoteId);
 
-      const pendingDownload = download(homeId, remoteId);
+      const pendingDownload = downloadCopy(homeId, remoteId);
       const result = await waitWithTimeout(pendingDownload, clock, CACHE_FALLBACK_TIMEOUT_MS);
       if (result && result.kind !== 'offline') return result;
       await accessLog.recordOpen({ homeId, remoteId, localId: null });
@@ -94,7 +94,7 @@ export function createOfficeCopies({
       return { kind: 'available', copy: cachedCopy, isCached: true };
     },
 
-    async prefetch(homeId, schedule) {
+    async prefetchCopies(homeId, schedule) {
       const items = uniqBy(schedule, (item) => item.serviceRemoteId);
       await repository.markCopiesUsed(items.map((item) => item.serviceRemoteId));
       for (const batch of chunk(items, PREFETCH_BATCH_SIZE)) {

@@ -10,7 +10,7 @@ type AsyncState<Value> =
 
 export type AsyncValue<Value> = AsyncState<Value> & {
   /** Keeps the current state until the new result arrives. It never rejects. */
-  reload: () => Promise<void>;
+  reloadValue: () => Promise<void>;
 };
 
 /**
@@ -22,7 +22,7 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
   const [state, setState] = useState<AsyncState<Value>>({ status: 'loading' });
   const latestRequestIdRef = useRef(0);
 
-  const reload = useCallback(() => {
+  const reloadValue = useCallback(() => {
     const requestId = ++latestRequestIdRef.current;
     const setResult = (result: AsyncState<Value>): void => {
       if (requestId === latestRequestIdRef.current) setState(result);
@@ -36,8 +36,8 @@ export function useAsyncValue<Value>(load: () => Promise<Value>): AsyncValue<Val
     );
   }, [load, crashReporter]);
 
-  useEffect(() => void reload(), [reload]);
-  useOnReconnect(state.status === 'failed' ? reload : null);
+  useEffect(() => void reloadValue(), [reloadValue]);
+  useOnReconnect(state.status === 'failed' ? reloadValue : null);
 
-  return { ...state, reload };
+  return { ...state, reloadValue };
 }

@@ -2,9 +2,9 @@ import { useCallback, useEffect, useState } from 'react';
 import type { Permission, PermissionState, PermissionStatus } from '@/device/permission';
 import { useDependencies } from '@/startup/runtimeHooks';
 
-interface PermissionControl {
+export interface PermissionControl {
   state: PermissionState;
-  request: () => Promise<void>;
+  requestPermission: () => Promise<void>;
 }
 
 /** Reads `permission` on mount and on each foreground: the user can change it in the settings. */
@@ -28,6 +28,9 @@ export function usePermission(permission: Permission): PermissionControl {
     });
   }, [applyStatus, lifecycle, permission]);
 
-  const request = useCallback(() => applyStatus(permission.request()), [applyStatus, permission]);
-  return { state, request };
+  const requestPermission = useCallback(
+    () => applyStatus(permission.request()),
+    [applyStatus, permission],
+  );
+  return { state, requestPermission };
 }

@@ -9,7 +9,7 @@ let dependencies: FakeDependencies;
 beforeEach(() => {
   dependencies = createFakeDependencies({ fetch: async () => new Response('') });
 });
-afterEach(() => dependencies.dispose());
+afterEach(() => dependencies.disposeDevice());
 
 async function openDatabaseWithRow() {
   const connection = await dependencies.sqlDriver.openDatabase('user.db', KEY_HEX);
@@ -31,7 +31,9 @@ describe('restart', () => {
     const connection = await openDatabaseWithRow();
     await connection.exec("BEGIN; INSERT INTO people VALUES ('Ferrante')");
 
-    const nextConnection = await dependencies.restart().sqlDriver.openDatabase('user.db', KEY_HEX);
+    const nextConnection = await dependencies
+      .restartProcess()
+      .sqlDriver.openDatabase('user.db', KEY_HEX);
 
     expect(await nextConnection.all('SELECT name FROM people')).toEqual([{ name: 'Bellini' }]);
   });
@@ -39,14 +41,14 @@ describe('restart', () => {
   it("cancels the killed launch's timers", async () => {
     const callback = vi.fn();
     dependencies.clock.startTimer(callback, 500);
-    await dependencies.restart().clock.advance(500);
+    await dependencies.restartProcess().clock.advance(500);
     expect(callback).not.toHaveBeenCalled();
   });
 
   it("never settles the killed launch's request", async () => {
     const onSettled = vi.fn();
     void dependencies.fetch('https://office.test/health', {}).finally(onSettled);
-    await dependencies.restart().clock.advance(0);
+    await dependencies.restartProcess().clock.advance(0);
     expect(onSettled).not.toHaveBeenCalled();
   });
 });

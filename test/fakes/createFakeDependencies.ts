@@ -10,13 +10,13 @@ export interface FakeDependencies extends FakeDevice {
    * Kills the app. Its timers and listeners are removed, its open transaction rolls back, and its
    * calls to the database, the secure store, the notifier and the network never settle.
    */
-  kill(): void;
+  killProcess(): void;
   /** Race it against an app promise that a kill can leave unsettled. */
   whenKilled: Promise<void>;
   /** Kills the app and returns the dependencies for its next launch on the same device. */
-  restart(): FakeDependencies;
+  restartProcess(): FakeDependencies;
   /** Kills the device's latest launch and deletes its database files. */
-  dispose(): void;
+  disposeDevice(): void;
 }
 
 /** Returns `AppDependencies` for a new device. Each fake also has the controls that tests need. */
@@ -24,25 +24,31 @@ export function createFakeDependencies(options: FakeDeviceOptions = {}): FakeDep
   const device = createFakeDevice(options);
   let appProcess = createFakeProcess();
 
-  function kill() {
+  function killProcess() {
     appProcess.kill();
     device.sqlDriver.closeAllConnections();
   }
 
-  function restart() {
-    kill();
+  function restartProcess() {
+    killProcess();
     appProcess = createFakeProcess();
     return getDependencies();
   }
 
-  function dispose() {
-    kill();
+  function disposeDevice() {
+    killProcess();
     device.sqlDriver.deleteDirectory();
   }
 
   function getDependencies(): FakeDependencies {
     const { whenKilled } = appProcess;
-    return { ...bindToProcess(device, appProcess), whenKilled, kill, restart, dispose };
+    return {
+      ...bindToProcess(device, appProcess),
+      whenKilled,
+      killProcess,
+      restartProcess,
+      disposeDevice,
+    };
   }
 
   return getDependencies();

@@ -18,7 +18,7 @@ export function openNodeSqlConnection(
   // SQLCipher otherwise prints an error for each wrong key that a test tries.
   database.exec('PRAGMA cipher_log_level = NONE');
 
-  function execute<Result>(sql: string, runStatement: (statement: Statement) => Result) {
+  function executeStatement<Result>(sql: string, runStatement: (statement: Statement) => Result) {
     beforeStatement(sql);
     const statement = database.prepare(sql);
     try {
@@ -34,15 +34,17 @@ export function openNodeSqlConnection(
       database.exec(sql);
     },
     async run(sql, parameters = []) {
-      const { changes } = execute(sql, (statement) => statement.run(parameters as BoundValues));
+      const { changes } = executeStatement(sql, (statement) =>
+        statement.run(parameters as BoundValues),
+      );
       return { changedRowCount: changes };
     },
     async get<Row>(sql: string, parameters: SqlValue[] = []) {
-      const row = execute(sql, (statement) => statement.get(parameters as BoundValues));
+      const row = executeStatement(sql, (statement) => statement.get(parameters as BoundValues));
       return row ? convertRow<Row>(row) : null;
     },
     async all<Row>(sql: string, parameters: SqlValue[] = []) {
-      const rows = execute(sql, (statement) => statement.all(parameters as BoundValues));
+      const rows = executeStatement(sql, (statement) => statement.all(parameters as BoundValues));
       return rows.map((row) => convertRow<Row>(row));
     },
     close: async () => database.close(),

@@ -29,7 +29,7 @@ export async function runFaultInjection(
       const violations = await listViolations(context, await runScenario(context, scenario));
       return { scenario, injectedFaults: context.injectedFaults, violations };
     } finally {
-      phone.device.dispose();
+      phone.device.disposeDevice();
     }
   }
 

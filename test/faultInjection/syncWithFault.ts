@@ -30,7 +30,7 @@ function createRequestFaults({ server, serverClock, homeId, phone }: RunContext)
       return forward();
     },
     expiredUploads: ({ forward }) => expireUploads(server, homeId).then(() => forward()),
-    restartAfterCommit: (request) => dropResponse(request).finally(phone.device.kill),
+    restartAfterCommit: (request) => dropResponse(request).finally(phone.device.killProcess),
   } satisfies Record<RequestFaultName, Interceptor>;
 }
 
@@ -44,12 +44,12 @@ function scheduleFault(context: RunContext, fault: Fault) {
     phone.setInterceptor(interceptOnce(fault.route, injectFault, fault.skipCount));
     return;
   }
-  const { sqlDriver, kill } = phone.device;
+  const { sqlDriver, killProcess } = phone.device;
   let statementCount = 0;
   sqlDriver.setStatementHook(() => {
     if (statementCount++ !== fault.skipCount) return;
     injectedFaults.push(fault.name);
-    if (fault.name === 'restart') kill();
+    if (fault.name === 'restart') killProcess();
     else sqlDriver.setWritesFailing(true);
   });
 }

@@ -20,7 +20,7 @@ it('gives each user a database and a key of their own', async () => {
 
 it('discards the tokens that the keychain kept across an uninstall', async () => {
   const device = await startDevice();
-  device.dependencies.kill();
+  device.dependencies.killProcess();
   device.dependencies.sqlDriver.deleteDirectory();
 
   await device.restartRuntime();

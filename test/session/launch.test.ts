@@ -14,7 +14,7 @@ function raiseFormatVersion({ getUserRuntime }: TestDevice) {
 }
 
 async function corruptDatabase({ dependencies }: TestDevice) {
-  dependencies.kill();
+  dependencies.killProcess();
   dependencies.sqlDriver.corruptFiles();
 }
 

@@ -64,7 +64,7 @@ describe('a sync', () => {
 
     await device.runtime.runSync();
 
-    expect(await officeCopies.find(homeId, remoteId)).toMatchObject({ version: 2 });
+    expect(await officeCopies.findCopy(homeId, remoteId)).toMatchObject({ version: 2 });
   });
 
   it('schedules a service that this device sent, and leaves it wiped', async () => {
@@ -94,29 +94,29 @@ describe('opening an office service', () => {
   it('caches it when online', async () => {
     const { remoteId, officeCopies } = await startWithOfficeService(unscheduledContent);
 
-    await officeCopies.open(homeId, remoteId);
+    await officeCopies.openCopy(homeId, remoteId);
 
-    expect(await officeCopies.find(homeId, remoteId)).toMatchObject({ remoteId });
+    expect(await officeCopies.findCopy(homeId, remoteId)).toMatchObject({ remoteId });
   });
 
   it('succeeds online when the disk is full', async () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService();
     device.dependencies.sqlDriver.setWritesFailing(true);
 
-    expect(await officeCopies.open(homeId, remoteId)).toMatchObject({ kind: 'available' });
+    expect(await officeCopies.openCopy(homeId, remoteId)).toMatchObject({ kind: 'available' });
   });
 
   it('is not possible offline without a cached copy', async () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService(unscheduledContent);
     device.dependencies.network.setOnline(false);
 
-    expect(await officeCopies.open(homeId, remoteId)).toEqual({ kind: 'offline' });
+    expect(await officeCopies.openCopy(homeId, remoteId)).toEqual({ kind: 'offline' });
   });
 
   it('is logged at the next sync when it happened offline', async () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService();
     device.dependencies.network.setOnline(false);
-    await officeCopies.open(homeId, remoteId);
+    await officeCopies.openCopy(homeId, remoteId);
 
     device.dependencies.network.setOnline(true);
     await device.runtime.runSync();
@@ -129,19 +129,19 @@ describe('opening an office service', () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService();
     device.dependencies.network.setOnline(false);
     shiftClock(device.dependencies, { days: 6 });
-    await officeCopies.open(homeId, remoteId);
+    await officeCopies.openCopy(homeId, remoteId);
 
     shiftClock(device.dependencies, { days: 6 });
     await device.runtime.runSync();
 
-    expect(await officeCopies.find(homeId, remoteId)).toMatchObject({ remoteId });
+    expect(await officeCopies.findCopy(homeId, remoteId)).toMatchObject({ remoteId });
   });
 
   it('falls back to the cached copy after 2 s without an answer', async () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService();
     device.server.setNextAnswer({ route: 'GET /services/', answer: 'timeout' });
 
-    const result = officeCopies.open(homeId, remoteId);
+    const result = officeCopies.openCopy(homeId, remoteId);
     await vi.waitUntil(() => listCopyRequests(device).length === 2, 20_000);
     await device.dependencies.clock.advance(2000);
 
@@ -152,7 +152,7 @@ describe('opening an office service', () => {
     const { device, remoteId, officeCopies } = await startWithOfficeService();
     device.server.setNextAnswer({ route: 'GET /services/', answer });
 
-    expect(await officeCopies.open(homeId, remoteId)).toEqual({ kind: 'gone' });
-    expect(await officeCopies.find(homeId, remoteId)).toBeNull();
+    expect(await officeCopies.openCopy(homeId, remoteId)).toEqual({ kind: 'gone' });
+    expect(await officeCopies.findCopy(homeId, remoteId)).toBeNull();
   });
 });

@@ -82,7 +82,7 @@ export async function renderApp({
 
     /** Kills the app, with no chance to save, and launches it again on the same phone. */
     async restart(url = '/') {
-      device.dependencies.kill();
+      device.dependencies.killProcess();
       screen.unmount();
       await launchApp(device, url);
     },

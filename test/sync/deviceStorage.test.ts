@@ -34,7 +34,7 @@ describe('the wipe', () => {
 
   it('deletes the base copy and the cached office copy of an edit', async ({ home, phone }) => {
     const copy = await createService(home.operator);
-    await phone.app.officeCopies.open(home.id, copy.remoteId);
+    await phone.app.officeCopies.openCopy(home.id, copy.remoteId);
     await phone.queueEdit(copy, changeFields(copy, { 'death.doctor': 'Dott. Sartori' }));
 
     await phone.retryNow();

@@ -92,7 +92,7 @@ describe('an edit after an unknown outcome', () => {
   it('refuses "Reopen" after a kill during the post', async ({ phone }) => {
     const localId = await phone.queueService();
     phone.setInterceptor(
-      interceptOnce('POST /services', ({ forward }) => forward().finally(phone.device.kill)),
+      interceptOnce('POST /services', ({ forward }) => forward().finally(phone.device.killProcess)),
     );
     await Promise.race([phone.retryNow(), phone.device.whenKilled]);
     await phone.restart();
@@ -171,7 +171,7 @@ describe('an interrupted send', () => {
       const localId = await phone.queueService();
       let statementCount = 0;
       phone.device.sqlDriver.setStatementHook(() => {
-        if (statementCount++ === killCount) phone.device.kill();
+        if (statementCount++ === killCount) phone.device.killProcess();
       });
       wasKilled = await Promise.race([
         phone.device.whenKilled.then(() => true),

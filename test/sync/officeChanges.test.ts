@@ -85,7 +85,7 @@ describe('a user who is removed from a home', () => {
   it("loses that home's cached data at the next sync", async ({ server, home, phone }) => {
     const { remoteId } = await createService(home.operator);
     await phone.runtime.runSync();
-    await phone.app.officeCopies.open(home.id, remoteId);
+    await phone.app.officeCopies.openCopy(home.id, remoteId);
     await removeOperator(server, home);
 
     await phone.syncUntilIdle();

@@ -25,6 +25,6 @@ export const it = test.extend<SyncFixtures>({
   phone: async ({ server, home }, provide) => {
     const phone = await startTestPhone(server.url, home.operator);
     await provide(phone);
-    phone.device.dispose();
+    phone.device.disposeDevice();
   },
 });

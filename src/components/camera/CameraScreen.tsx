@@ -19,7 +19,7 @@ interface CameraScreenProps extends LiveCameraProps {
 export function CameraScreen({ permissionReason, ...cameraProps }: CameraScreenProps): ReactNode {
   const { t } = useTranslation();
   const { systemLinks } = useDependencies();
-  const { state, request } = useCameraPermission();
+  const { state, requestPermission } = useCameraPermission();
   const { fallbackAction, onClose } = cameraProps;
 
   if (state === 'askable' || state === 'blocked') {
@@ -29,7 +29,7 @@ export function CameraScreen({ permissionReason, ...cameraProps }: CameraScreenP
         message={permissionReason}
         action={
           state === 'askable'
-            ? { label: t('camera.allow'), onPress: request }
+            ? { label: t('camera.allow'), onPress: requestPermission }
             : { label: t('common.openSettings'), onPress: () => systemLinks.openAppSettings() }
         }
         fallbackAction={fallbackAction}

@@ -41,7 +41,7 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { camera, crashReporter, playLightHaptic } = useDependencies();
-  const { status, attemptIndex, markReady, markFailed, restart } = useViewfinderStart();
+  const { status, attemptIndex, markReady, markFailed, restartViewfinder } = useViewfinderStart();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
@@ -66,7 +66,7 @@ export function LiveCamera(props: LiveCameraProps): ReactNode {
       <CameraUnavailable
         title={t('camera.startFailed.title')}
         message={t('camera.startFailed.message')}
-        action={{ label: t('common.retry'), onPress: restart }}
+        action={{ label: t('common.retry'), onPress: restartViewfinder }}
         fallbackAction={fallbackAction}
         onClose={onClose}
       />

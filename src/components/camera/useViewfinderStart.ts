@@ -10,7 +10,7 @@ interface ViewfinderStart {
   attemptIndex: number;
   markReady: () => void;
   markFailed: () => void;
-  restart: () => void;
+  restartViewfinder: () => void;
 }
 
 /** A viewfinder can stay black and report no error. Only a new mount recovers it. */
@@ -30,7 +30,7 @@ export function useViewfinderStart(): ViewfinderStart {
     attemptIndex,
     markReady: () => setStatus('ready'),
     markFailed: () => setStatus('failed'),
-    restart: () => {
+    restartViewfinder: () => {
       setStatus('starting');
       setAttemptIndex(0);
     },

@@ -29,19 +29,19 @@ export function ConflictScreen({ localId }: { localId: string }): ReactNode {
   const { t } = useTranslation();
   const closeScreen = useCloseScreen();
   const runtime = useUserRuntime();
-  const { status, value, reload } = useAsyncValue(
+  const { status, value, reloadValue } = useAsyncValue(
     useCallback(() => loadConflict(localId, runtime), [localId, runtime]),
   );
   const result: LoadResult = value ?? { kind: 'failed' };
   const service = useSendQueue(({ services, drafts }) =>
     [...services, ...drafts].find((item) => item.localId === localId),
   );
-  useOnReconnect(result.kind === 'offline' ? reload : null);
+  useOnReconnect(result.kind === 'offline' ? reloadValue : null);
 
   function renderContent(): ReactNode {
     if (status === 'loading') return <LoadingState label={t('conflict.loading')} />;
     if (result.kind === 'available') return <ConflictReview conflict={result.conflict} />;
-    const retryAction = { label: t('common.retry'), onPress: reload };
+    const retryAction = { label: t('common.retry'), onPress: reloadValue };
     return (
       <ScreenScrollView>
         <EmptyState

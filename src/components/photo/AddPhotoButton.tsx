@@ -17,7 +17,7 @@ export function AddPhotoButton(): ReactNode {
   const { t } = useTranslation();
   const dependencies = useDependencies();
   const showAlert = useAlert();
-  const { setPhoto, flush } = useDraftActions();
+  const { setPhoto, flushChanges } = useDraftActions();
   const localId = useDraft((state) => state.localId);
   const hasPhoto = useDraft((state) => state.draft.photo !== null);
   const [overlay, setOverlay] = useState<'sheet' | 'camera' | null>(null);
@@ -37,7 +37,7 @@ export function AddPhotoButton(): ReactNode {
   const gallery = usePressGuard(async () => {
     // The camera modal stays: iOS cannot present the gallery while a modal is closing.
     if (overlay === 'sheet') setOverlay(null);
-    applyResult(await pickGalleryPhoto({ localId, flushDraft: flush }, dependencies));
+    applyResult(await pickGalleryPhoto({ localId, flushDraft: flushChanges }, dependencies));
   });
 
   const applyRecoveredResult = useEffectEvent(applyResult);

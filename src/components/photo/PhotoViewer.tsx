@@ -28,7 +28,7 @@ export function PhotoViewer({ photoId, mediaSource, onClose }: PhotoViewerProps)
             icon="cloud-offline-outline"
             title={t('common.availableOnceOnline')}
             message={t('photo.unavailable')}
-            action={{ label: t('common.retry'), onPress: media.reload }}
+            action={{ label: t('common.retry'), onPress: media.reloadValue }}
           />
         )}
       </ScreenFrame>

@@ -49,7 +49,7 @@ export function DocumentList({ homeId, remoteId }: DocumentListProps): ReactNode
       title={t('common.retry')}
       titleColor="accent"
       subtitle={t('serviceDetail.documents.loadFailed')}
-      onPress={documents.reload}
+      onPress={documents.reloadValue}
     />
   ) : (
     <Row

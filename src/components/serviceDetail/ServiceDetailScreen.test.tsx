@@ -75,7 +75,7 @@ describe('online', () => {
     const app = await renderApp();
     await screen.findByText('Aldo Marchetti');
     jest
-      .spyOn(app.getUserRuntime().officeCopies, 'open')
+      .spyOn(app.getUserRuntime().officeCopies, 'openCopy')
       .mockRejectedValueOnce(new Error('SQLITE_IOERR'));
     openService(addUncachedService(app));
     await screen.findByText("The service couldn't be opened");

@@ -32,7 +32,7 @@ export function ServiceDetailScreen({ remoteId }: { remoteId: string }): ReactNo
           isCached={available.isCached}
           status={status}
           unsentEditId={unsentEdit?.localId ?? null}
-          onReload={officeCopy.reload}
+          onReload={officeCopy.reloadValue}
           onTitleHiddenChange={setIsTitleHidden}
         />
       ) : (

@@ -8,13 +8,13 @@ import type { AsyncValue } from '../useAsyncValue';
 
 /** Says why there is no office copy to show. */
 export function UnavailableState({
-  officeCopy: { status, value, reload },
+  officeCopy: { status, value, reloadValue },
 }: {
   officeCopy: AsyncValue<OfficeCopyResult>;
 }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const retryAction = { label: t('common.retry'), onPress: reload };
+  const retryAction = { label: t('common.retry'), onPress: reloadValue };
 
   if (status === 'loading') return <LoadingState label={t('serviceDetail.loading')} />;
   if (value?.kind === 'offline') {

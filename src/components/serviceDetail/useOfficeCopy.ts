@@ -13,19 +13,19 @@ export function useOfficeCopy(
   const { officeCopies } = useUserRuntime();
   const homeId = useCurrentHome().id;
   const officeCopy = useAsyncValue(
-    useCallback(() => officeCopies.open(homeId, remoteId), [officeCopies, homeId, remoteId]),
+    useCallback(() => officeCopies.openCopy(homeId, remoteId), [officeCopies, homeId, remoteId]),
   );
-  const { value: result, reload } = officeCopy;
+  const { value: result, reloadValue } = officeCopy;
 
   const isStale = result?.kind === 'offline' || (result?.kind === 'available' && result.isCached);
-  useOnReconnect(isStale ? reload : null);
+  useOnReconnect(isStale ? reloadValue : null);
 
   // The office has just accepted this device's edit, so the copy on screen is its old version.
   const wasQueuedRef = useRef(false);
   useEffect(() => {
-    if (status === 'sent' && wasQueuedRef.current) void reload();
+    if (status === 'sent' && wasQueuedRef.current) void reloadValue();
     wasQueuedRef.current = status === 'to_send' || status === 'sending';
-  }, [status, reload]);
+  }, [status, reloadValue]);
 
   return officeCopy;
 }

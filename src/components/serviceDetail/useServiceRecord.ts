@@ -6,9 +6,9 @@ import { useAsyncValue } from '../useAsyncValue';
 /** Returns this device's record of an office service, kept up to date, or null when it has none. */
 export function useServiceRecord(remoteId: string): ServiceRecord | null {
   const { services } = useUserRuntime();
-  const { value, reload } = useAsyncValue(
+  const { value, reloadValue } = useAsyncValue(
     useCallback(() => services.findByRemoteId(remoteId), [services, remoteId]),
   );
-  useEffect(() => services.subscribe(reload), [services, reload]);
+  useEffect(() => services.subscribe(reloadValue), [services, reloadValue]);
   return value ?? null;
 }

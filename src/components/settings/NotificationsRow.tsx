@@ -7,14 +7,14 @@ import { usePermission } from '../usePermission';
 export function NotificationsRow(): ReactNode {
   const { t } = useTranslation();
   const { notifier, systemLinks } = useDependencies();
-  const { state, request } = usePermission(notifier.permission);
+  const { state, requestPermission } = usePermission(notifier.permission);
   return (
     <Row
       hasChevron
       icon="notifications-outline"
       title={t('settings.notifications')}
       value={state === 'checking' ? undefined : t(`settings.notificationStatus.${state}`)}
-      onPress={state === 'askable' ? request : systemLinks.openAppSettings}
+      onPress={state === 'askable' ? requestPermission : systemLinks.openAppSettings}
     />
   );
 }

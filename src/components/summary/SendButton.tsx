@@ -10,14 +10,14 @@ import { useDraft, useDraftActions } from '../wizard/draftContext';
 export function SendButton(): ReactNode {
   const { t } = useTranslation();
   const { playLightHaptic } = useDependencies();
-  const { send } = useDraftActions();
+  const { sendDraft } = useDraftActions();
   const showAlert = useAlert();
   const isBlocked = useDraft(
     (state) => state.hasConflict || state.evaluation.issues.some(isBlockingIssue),
   );
 
   async function handleSend(): Promise<void> {
-    if (!(await send()))
+    if (!(await sendDraft()))
       return showAlert(t('summary.sendFailedTitle'), t('summary.sendFailedMessage'));
     playLightHaptic();
     returnToTabs('/services');

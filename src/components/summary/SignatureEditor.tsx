@@ -15,14 +15,14 @@ import { useRequestedItemId } from './useRequestedItemId';
 /** The signature slots and the pad. Nobody can sign while the statement has a blank. */
 export function SignatureEditor(review: ReviewProps): ReactNode {
   const { t } = useTranslation();
-  const { addSignature, flush, openField, clearRequestedField } = useDraftActions();
+  const { addSignature, flushChanges, openField, clearRequestedField } = useDraftActions();
   const blankField = useDraft((state) => findStatementError(state.evaluation.issues)?.field);
   const requestedSignerId = useRequestedItemId('signatures');
   const activeSigner = listSigners(review.content).find(({ id }) => id === requestedSignerId);
 
   async function saveSignature(signature: Signature, pngBytes: Uint8Array): Promise<void> {
     addSignature(signature, pngBytes);
-    await flush();
+    await flushChanges();
   }
 
   if (blankField) {

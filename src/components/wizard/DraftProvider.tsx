@@ -28,7 +28,7 @@ export function DraftProvider({ store, step, field, children }: DraftProviderPro
     else if (step) store.actions.goToStep(step);
   }, [store, step, field]);
 
-  useEffect(() => store.actions.reevaluate(ruleSet), [store, ruleSet, now]);
+  useEffect(() => store.actions.reevaluateDraft(ruleSet), [store, ruleSet, now]);
 
   useEffect(
     () =>

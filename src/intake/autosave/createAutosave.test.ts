@@ -26,7 +26,7 @@ function createHarness({ writeDurationMs = 0 } = {}) {
   const onError = vi.fn();
   const autosave = createAutosave({
     clock,
-    write,
+    writeChanges: write,
     onError,
     onStateChange: (state) => states.push(state),
   });
@@ -68,13 +68,13 @@ describe('createAutosave', () => {
   it('writes at once on flush', async () => {
     const { autosave, storage, typeText } = createHarness();
     typeText('Rosa');
-    expect(await autosave.flush()).toBe(true);
+    expect(await autosave.flushChanges()).toBe(true);
     expect(storage.text).toBe('Rosa');
   });
 
   it('does not write on a flush with no change', async () => {
     const { autosave, write } = createHarness();
-    expect(await autosave.flush()).toBe(true);
+    expect(await autosave.flushChanges()).toBe(true);
     expect(write).not.toHaveBeenCalled();
   });
 
@@ -82,7 +82,7 @@ describe('createAutosave', () => {
     const { autosave, clock, storage, typeText } = createHarness({ writeDurationMs: 1000 });
     for (const character of 'Rosa') {
       typeText(character);
-      void autosave.flush();
+      void autosave.flushChanges();
       await clock.advance(10);
     }
     await clock.advance(5000);
@@ -92,7 +92,7 @@ describe('createAutosave', () => {
   it('stays in saving when a change arrives during a write', async () => {
     const { autosave, clock, states, typeText } = createHarness({ writeDurationMs: 100 });
     typeText('Ro');
-    void autosave.flush();
+    void autosave.flushChanges();
     await clock.advance(50);
     typeText('sa');
     await clock.advance(50);
@@ -132,8 +132,8 @@ describe('createAutosave', () => {
     const { autosave, clock, storage, typeText } = createHarness();
     storage.isFull = true;
     typeText('Rosa');
-    expect(await autosave.flush()).toBe(false);
-    autosave.stop();
+    expect(await autosave.flushChanges()).toBe(false);
+    autosave.stopSaving();
     expect(clock.listTimerDelaysMs()).toEqual([]);
   });
 });

@@ -10,7 +10,7 @@ export type SaveState = 'saved' | 'saving' | 'failed';
 interface AutosaveOptions {
   clock: Clock;
   /** Stores the latest state. It is never called while an earlier call is pending. */
-  write: () => Promise<void>;
+  writeChanges: () => Promise<void>;
   onStateChange: (state: SaveState) => void;
   /** Called for the first failure of a series, not for its retries. */
   onError: (error: unknown) => void;
@@ -19,14 +19,14 @@ interface AutosaveOptions {
 interface Autosave {
   markChanged: () => void;
   /** Writes now. Returns whether every change made before the call is stored. */
-  flush: () => Promise<boolean>;
+  flushChanges: () => Promise<boolean>;
   /** Starts no further write. Changes that are not stored yet are discarded. */
-  stop: () => void;
+  stopSaving: () => void;
 }
 
 export function createAutosave({
   clock,
-  write,
+  writeChanges,
   onStateChange,
   onError,
 }: AutosaveOptions): Autosave {
@@ -45,7 +45,7 @@ export function createAutosave({
 
   /** A running timer is kept: restarting it would postpone the write during continuous typing. */
   function scheduleFlush(delayMs: number): void {
-    if (!isStopped) cancelTimer ??= clock.startTimer(() => void flush(), delayMs);
+    if (!isStopped) cancelTimer ??= clock.startTimer(() => void flushChanges(), delayMs);
   }
 
   function cancelScheduledFlush(): void {
@@ -58,7 +58,7 @@ export function createAutosave({
     if (isStopped) return false;
     const writtenRevision = revision;
     try {
-      await write();
+      await writeChanges();
     } catch (error) {
       if (state !== 'failed') onError(error);
       setState('failed');
@@ -70,20 +70,20 @@ export function createAutosave({
     return true;
   }
 
-  function flush(): Promise<boolean> {
+  function flushChanges(): Promise<boolean> {
     cancelScheduledFlush();
     lastWrite = lastWrite.then(writeLatestRevision);
     return lastWrite;
   }
 
   return {
-    flush,
+    flushChanges,
     markChanged: () => {
       revision += 1;
       if (state === 'saved') setState('saving');
       scheduleFlush(AUTOSAVE_DELAY_MS);
     },
-    stop: () => {
+    stopSaving: () => {
       isStopped = true;
       cancelScheduledFlush();
     },

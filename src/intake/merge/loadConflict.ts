@@ -28,7 +28,7 @@ export async function loadConflict(
     return { kind: 'otherEdit' };
   }
 
-  const download = await officeCopies.download(homeId, conflictRemoteId);
+  const download = await officeCopies.downloadCopy(homeId, conflictRemoteId);
   if (download.kind !== 'available') return download;
 
   // The draft is read last, so that it includes the final autosave of the wizard that just closed.

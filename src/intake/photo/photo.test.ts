@@ -10,7 +10,7 @@ let dependencies: ReturnType<typeof createFakeDependencies>;
 beforeEach(() => {
   dependencies = createFakeDependencies();
 });
-afterEach(() => dependencies.dispose());
+afterEach(() => dependencies.disposeDevice());
 
 describe('preparePhoto', () => {
   function prepareImage(image: Partial<FakeImage> = {}) {

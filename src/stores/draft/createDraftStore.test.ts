@@ -19,7 +19,7 @@ let harness: DraftHarness;
 beforeEach(async () => {
   harness = await createDraftHarness();
 });
-afterEach(() => harness.device.dispose());
+afterEach(() => harness.device.disposeDevice());
 
 const toDraft = (content: ServiceContent) =>
   createDraftFromContent(content, fixtureRuleSet.timeZone);
@@ -44,7 +44,7 @@ describe('saving', () => {
     ['500 ms', () => harness.device.clock.advance(500)],
     ['a step change', (store) => store.actions.goToStep('deceased')],
     ['a move to the background', () => harness.device.lifecycle.setForeground(false)],
-    ['a close', (store) => store.actions.close()],
+    ['a close', (store) => store.actions.closeDraft()],
   ])('stores text as it was typed after %s', async (_name, trigger) => {
     const store = await harness.openNewDraft();
     store.actions.setFields({ 'principal.birthDate': '31.02.19' });
@@ -56,7 +56,7 @@ describe('saving', () => {
   it('restores the visited steps, without the skipped ones', async () => {
     const store = await harness.openNewDraft();
     store.actions.goToStep('funeral');
-    await store.actions.flush();
+    await store.actions.flushChanges();
     const reopenedStore = await harness.openDraft(store.getState().localId);
     expect(reopenedStore.getState().visitedSteps).toEqual(['principal']);
   });
@@ -108,16 +108,16 @@ describe('editing', () => {
     );
     expect(store.getState().evaluation.issues).toMatchObject([{ code: 'in_future' }]);
     await harness.device.clock.advance(60_000);
-    store.actions.reevaluate(fixtureRuleSet);
+    store.actions.reevaluateDraft(fixtureRuleSet);
     expect(store.getState().evaluation.issues).toEqual([]);
   });
 });
 
-describe('send', () => {
+describe('sendDraft', () => {
   it('stores the last change before it queues the service', async () => {
     const store = await harness.openNewDraft(toDraft(createSignedContent()));
     store.actions.setFields({ 'death.doctor': 'Dr. Sauro' });
-    await store.actions.send();
+    await store.actions.sendDraft();
     expect(await loadStoredService(store)).toMatchObject({
       status: 'to_send',
       draft: { fields: { 'death.doctor': 'Dr. Sauro' } },
@@ -126,12 +126,12 @@ describe('send', () => {
 
   it('treats a second call as the first', async () => {
     const { actions } = await harness.openNewDraft(toDraft(createSignedContent()));
-    expect(await Promise.all([actions.send(), actions.send()])).toEqual([true, true]);
+    expect(await Promise.all([actions.sendDraft(), actions.sendDraft()])).toEqual([true, true]);
   });
 
   it('ignores an edit that arrives after it', async () => {
     const store = await harness.openNewDraft(toDraft(createSignedContent()));
-    const sending = store.actions.send();
+    const sending = store.actions.sendDraft();
     store.actions.setFields({ 'death.doctor': 'Dr. Sauro' });
     await sending;
     expect(store.getState().draft.fields['death.doctor']).toBe('');
@@ -139,37 +139,37 @@ describe('send', () => {
 
   it('refuses a draft with an error', async () => {
     const store = await harness.openNewDraft(toDraft(createUnsignedContent()));
-    expect(await store.actions.send()).toBe(false);
+    expect(await store.actions.sendDraft()).toBe(false);
     expect((await loadStoredService(store))?.status).toBe('draft');
   });
 
   it('can be repeated after a full disk refused it', async () => {
     const { actions } = await harness.openNewDraft(toDraft(createSignedContent()));
     harness.device.sqlDriver.setWritesFailing(true);
-    expect(await actions.send()).toBe(false);
+    expect(await actions.sendDraft()).toBe(false);
     harness.device.sqlDriver.setWritesFailing(false);
-    expect(await actions.send()).toBe(true);
+    expect(await actions.sendDraft()).toBe(true);
   });
 });
 
-describe('close', () => {
+describe('closeDraft', () => {
   it('deletes a draft with nothing entered', async () => {
     const store = await harness.openNewDraft();
     store.actions.goToStep('death');
-    await store.actions.close();
+    await store.actions.closeDraft();
     expect(await loadStoredService(store)).toBeNull();
   });
 
   it('deletes an edit draft with no change', async () => {
     const store = await openEditDraft();
-    await store.actions.close();
+    await store.actions.closeDraft();
     expect(await loadStoredService(store)).toBeNull();
   });
 
   it('keeps an edit draft whose only change is incomplete', async () => {
     const store = await openEditDraft();
     store.actions.setFields({ 'funeral.dateTime': { date: '11/01', time: '' } });
-    await store.actions.close();
+    await store.actions.closeDraft();
     expect(await loadStoredService(store)).not.toBeNull();
   });
 
@@ -177,7 +177,7 @@ describe('close', () => {
     const store = await harness.openNewDraft();
     store.actions.setFields({ 'deceased.firstName': 'Rosa' });
     await store.actions.deleteDraft();
-    await store.actions.close();
+    await store.actions.closeDraft();
     await harness.device.clock.advance(5000);
     expect(await loadStoredService(store)).toBeNull();
     expect(harness.device.crashReporter.reports).toEqual([]);

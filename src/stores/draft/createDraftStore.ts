@@ -104,7 +104,7 @@ export function createDraftStore(
       requestedField: null,
     });
     persistence.markChanged();
-    void persistence.actions.flush();
+    void persistence.actions.flushChanges();
   }
 
   function openField(field: string): void {
@@ -139,7 +139,7 @@ export function createDraftStore(
     goToStep,
     openField,
     clearRequestedField: () => store.setState({ requestedField: null }),
-    reevaluate: (ruleSet) => store.setState(({ draft }) => deriveState(draft, ruleSet)),
+    reevaluateDraft: (ruleSet) => store.setState(({ draft }) => deriveState(draft, ruleSet)),
   };
 
   const draftStore = { ...store, actions };

@@ -8,7 +8,10 @@ import type { DraftDependencies } from './draftDependencies';
 import type { DraftActions, DraftState } from './draftState';
 
 interface DraftPersistence {
-  actions: Pick<DraftActions, 'readMedia' | 'flush' | 'send' | 'deleteDraft' | 'close'>;
+  actions: Pick<
+    DraftActions,
+    'readMedia' | 'flushChanges' | 'sendDraft' | 'deleteDraft' | 'closeDraft'
+  >;
   markChanged: () => void;
   /** Keeps `bytes` in memory until a write has stored them. */
   addMedia: (mediaId: string, bytes: Uint8Array) => void;
@@ -35,12 +38,12 @@ export function createDraftPersistence(
 
   const autosave = createAutosave({
     clock,
-    write: writeDraft,
+    writeChanges: writeDraft,
     onStateChange: (saveState) => store.setState({ saveState }),
     onError: (error) => crashReporter.reportError(error, 'autosave'),
   });
   // Timers stop in the background, and a return to the foreground may follow freeing disk space.
-  const unsubscribeFromLifecycle = lifecycle.subscribe(() => void autosave.flush());
+  const unsubscribeFromLifecycle = lifecycle.subscribe(() => void autosave.flushChanges());
 
   /** Runs `operation` unless another has started. A failed one unlocks the draft again. */
   function runFinalOperation(name: string, operation: () => Promise<boolean>): Promise<boolean> {
@@ -50,7 +53,7 @@ export function createDraftPersistence(
         return false;
       })
       .then((hasSucceeded) => {
-        if (hasSucceeded) autosave.stop();
+        if (hasSucceeded) autosave.stopSaving();
         else finalOperation = null;
         return hasSucceeded;
       });
@@ -59,7 +62,7 @@ export function createDraftPersistence(
 
   async function queueService(): Promise<boolean> {
     const { evaluation } = store.getState();
-    if (evaluation.issues.some(isBlockingIssue) || !(await autosave.flush())) return false;
+    if (evaluation.issues.some(isBlockingIssue) || !(await autosave.flushChanges())) return false;
     if (store.getState().status === 'to_correct') await services.reopenService(localId);
     await worker.queueService(localId, evaluation);
     store.setState({ status: 'to_send' });
@@ -68,7 +71,7 @@ export function createDraftPersistence(
 
   async function deleteService(): Promise<boolean> {
     // A write that followed the deletion would fail.
-    await autosave.flush();
+    await autosave.flushChanges();
     await services.deleteDraft(localId);
     store.setState({ saveState: 'saved' });
     return true;
@@ -78,22 +81,22 @@ export function createDraftPersistence(
     const { status, draft, baseContent, ruleSet } = store.getState();
     return status === 'draft' && isDraftPristine(draft, baseContent, ruleSet.timeZone)
       ? deleteService()
-      : autosave.flush();
+      : autosave.flushChanges();
   }
 
-  async function close(): Promise<void> {
+  async function closeDraft(): Promise<void> {
     unsubscribeFromLifecycle();
     await runFinalOperation('closeDraft', saveOrDeleteService);
-    autosave.stop();
+    autosave.stopSaving();
   }
 
   return {
     actions: {
       readMedia: async (mediaId) => unsavedMedia.get(mediaId) ?? media.readBytes(mediaId),
-      flush: autosave.flush,
-      send: () => runFinalOperation('queueService', queueService),
+      flushChanges: autosave.flushChanges,
+      sendDraft: () => runFinalOperation('queueService', queueService),
       deleteDraft: () => runFinalOperation('deleteDraft', deleteService),
-      close,
+      closeDraft,
     },
     markChanged: autosave.markChanged,
     addMedia: (mediaId, bytes) => unsavedMedia.set(mediaId, bytes),

@@ -59,15 +59,15 @@ export interface DraftActions {
   openField: (field: string) => void;
   clearRequestedField: () => void;
   /** Checks the draft again, at the current time and against `ruleSet`. */
-  reevaluate: (ruleSet: RuleSet) => void;
+  reevaluateDraft: (ruleSet: RuleSet) => void;
   /** Writes pending changes now. Returns whether everything is saved. */
-  flush: () => Promise<boolean>;
+  flushChanges: () => Promise<boolean>;
   /** Queues the service. Returns false when it has an error or cannot be saved. */
-  send: () => Promise<boolean>;
+  sendDraft: () => Promise<boolean>;
   /** Returns false when the database refuses the write. */
   deleteDraft: () => Promise<boolean>;
   /** Saves for the last time. A draft with nothing entered or changed is deleted. */
-  close: () => Promise<void>;
+  closeDraft: () => Promise<void>;
 }
 
 export type DraftStore = StoreApi<DraftState> & { actions: DraftActions };

@@ -69,6 +69,6 @@ export function openService(
   return () => {
     isClosed = true;
     unsubscribe();
-    void store?.actions.close();
+    void store?.actions.closeDraft();
   };
 }

@@ -16,7 +16,7 @@ beforeEach(async () => {
   harness = await createDraftHarness();
   store = await harness.openNewDraft();
 });
-afterEach(() => harness.device.dispose());
+afterEach(() => harness.device.disposeDevice());
 
 async function setFields(values: Partial<DraftFields>) {
   store.actions.setFields(values);
@@ -61,7 +61,7 @@ describe('tax code autofill', () => {
 
   it('replaces what it filled when the code is corrected after a reopen', async () => {
     await setFields({ 'deceased.taxCode': MAN_1962_TRIESTE });
-    await store.actions.close();
+    await store.actions.closeDraft();
     store = await harness.openDraft(store.getState().localId);
     await setFields({ 'deceased.taxCode': WOMAN_1931_POLA });
     expect(getDeceasedDetails()).toEqual(['F', '14/03/1931', 'Pola']);

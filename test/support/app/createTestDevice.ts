@@ -50,13 +50,13 @@ export async function createTestDevice({
 
     /** Kills the app and launches it again on the same phone. */
     async restartRuntime(): Promise<void> {
-      device.dependencies = device.dependencies.restart();
+      device.dependencies = device.dependencies.restartProcess();
       device.runtime = createRuntime(device.dependencies);
       await device.runtime.whenStarted;
     },
 
     async dispose(): Promise<void> {
-      device.dependencies.dispose();
+      device.dependencies.disposeDevice();
       await server.close();
     },
   };

@@ -120,7 +120,7 @@ export async function startTestPhone(serverUrl: string, caller: TestCaller) {
       ),
 
     async restart() {
-      device = device.restart();
+      device = device.restartProcess();
       runtime = createRuntime(device);
       await runtime.whenStarted;
     },

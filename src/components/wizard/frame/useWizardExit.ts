@@ -39,7 +39,7 @@ export function useWizardExit(): () => void {
   useUnsavedGuard();
 
   const { handlePress: closeWizard } = usePressGuard(async () => {
-    await store.actions.flush();
+    await store.actions.flushChanges();
     leaveWizard();
   });
 
