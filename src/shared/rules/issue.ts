@@ -30,6 +30,7 @@ export type IssueDetail =
         | 'tax_code_name_mismatch'
         | 'tax_code_sex_mismatch'
         | 'tax_code_birth_date_mismatch'
+        | 'tax_code_same_as_principal'
         | 'signature_required'
         | 'no_nearest_relatives'
         | 'too_long'

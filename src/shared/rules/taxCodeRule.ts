@@ -10,6 +10,10 @@ export function checkTaxCodeConsistency(
 ): IssueDetail | null {
   const { taxCode, firstName, lastName, birthDate } = content[role];
   if (taxCode === '') return null;
+  // The same card, scanned on both steps, passes every other check.
+  if (role === 'deceased' && taxCode === content.principal.taxCode) {
+    return { code: 'tax_code_same_as_principal' };
+  }
 
   const decoded = decodeTaxCode(taxCode, currentDate);
   if (!decoded) return { code: 'tax_code_check_failed' };

@@ -65,6 +65,7 @@ describe('validateService', () => {
     ['funeral.dateTime', '2027-01-08T21:39:00.000Z', 'interval_too_short'],
     ['deceased.taxCode', 'BLLRSO31C54G778F', 'tax_code_check_failed'],
     ['deceased.lastName', 'Bianchi', 'tax_code_name_mismatch'],
+    ['deceased.taxCode', 'FRRMRC62L02L424N', 'tax_code_same_as_principal'],
     ['deceased.sex', 'M', 'tax_code_sex_mismatch'],
     ['deceased.birthDate', '1931-03-15', 'tax_code_birth_date_mismatch'],
   ])('reports %s = %j as the warning %s', (field, value, code) => {
@@ -115,6 +116,15 @@ describe('validateService', () => {
         severity: 'warning',
       },
     ]);
+  });
+
+  it.each([
+    ['required', { name: '' }],
+    ['too_long', { name: 'a'.repeat(201) }],
+    ['invalid_phone', { phone: '12ab' }],
+  ])('reports the error %s for a family member', (code, values) => {
+    const content = { ...createSignedContent(), familyMembers: [createFamilyMember(values)] };
+    expect(listIssues(content)).toMatchObject([{ code, severity: 'error' }]);
   });
 
   it('lists issues in form order', () => {

@@ -7,6 +7,7 @@ import {
   isFieldExcluded,
   isFieldPath,
 } from '../model/fields';
+import { MAX_TEXT_LENGTH } from '../model/limits';
 import type { FamilyMember, ServiceContent } from '../model/serviceContent';
 import { toWallTime } from '../time/zonedTime';
 import { isConditionMet } from './conditions';
@@ -52,6 +53,9 @@ function checkFamilyMember({ id, name, phone }: FamilyMember): Issue[] {
   const issues: Issue[] = [];
   if (name === '')
     issues.push({ field: `familyMembers.${id}.name`, code: 'required', severity: 'error' });
+  if (name.length > MAX_TEXT_LENGTH) {
+    issues.push({ field: `familyMembers.${id}.name`, code: 'too_long', severity: 'error' });
+  }
   if (phone !== '' && !matchesFormat(phone, 'phone')) {
     issues.push({ field: `familyMembers.${id}.phone`, code: 'invalid_phone', severity: 'error' });
   }
