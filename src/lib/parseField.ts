@@ -5,6 +5,7 @@ import type { IssueDetail } from '@/shared/rules/issue';
 import { normalizeTaxCode } from '@/shared/rules/taxCode';
 import { normalizeSymbols, sanitizeText } from '@/shared/text/sanitizeText';
 import { toInstant } from '@/shared/time/zonedTime';
+import { capitalizeName } from './capitalization';
 import { safeParseDateInput } from './parseDateInput';
 import { parseTimeInput } from './parseTimeInput';
 
@@ -16,6 +17,17 @@ interface ParsedField {
 
 /** `+44 (0)20`. Only Italian numbers keep that zero after the country code. */
 const TRUNK_PREFIX_PATTERN = /^(\+(?!39)\d{1,3})\(0\)/;
+
+/** The iOS keyboard types a curly apostrophe, and Android's a straight one. */
+function normalizePlainText(text: string): string {
+  return sanitizeText(text).replace(/[‘’]/g, "'");
+}
+
+/** Capitalises a name that was typed in one case. Mixed case, as in "de Santis", is deliberate. */
+export function normalizeName(text: string): string {
+  const name = normalizePlainText(text);
+  return name === name.toLowerCase() || name === name.toUpperCase() ? capitalizeName(name) : name;
+}
 
 /** Removes separators and writes the international prefix 00 as +. Any other character stays. */
 export function normalizePhone(text: string): string {
@@ -37,6 +49,7 @@ function normalizeEmail(text: string): string {
 
 function normalizeText(path: FieldPath, text: string): string {
   if (path.endsWith('.taxCode')) return normalizeTaxCode(text);
+  if (path.endsWith('Name')) return normalizeName(text);
   switch (fieldKinds[path]) {
     case 'code':
       return normalizeSymbols(text).replaceAll(' ', '').toUpperCase();
@@ -45,8 +58,7 @@ function normalizeText(path: FieldPath, text: string): string {
     case 'email':
       return normalizeEmail(text);
     default:
-      // The iOS keyboard types a curly apostrophe, and Android's a straight one.
-      return sanitizeText(text).replace(/[‘’]/g, "'");
+      return normalizePlainText(text);
   }
 }
 

@@ -32,6 +32,9 @@ describe('evaluateDraft', () => {
     ['principal.idDoc.number', 'ca 00000 aa', 'CA00000AA'],
     ['death.doctor', "  Nicolo\u0300   D'Angelo ", "Nicolò D'Angelo"],
     ['death.doctor', 'Ștefan\u0000', 'Ștefan'],
+    ['deceased.lastName', 'd’angelo', "D'Angelo"],
+    ['deceased.firstName', 'NICOLÒ', 'Nicolò'],
+    ['deceased.spouseName', 'Anna de Santis', 'Anna de Santis'],
     ['deceased.birthDate', '14 marzo 1931', '1931-03-14'],
     ['death.dateTime', { date: '7.1.2027', time: '9.30' }, '2027-01-07T08:30:00.000Z'],
   ])('normalises %s = %j', (path, input, expectedValue) => {

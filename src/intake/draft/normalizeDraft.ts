@@ -1,26 +1,20 @@
 import set from 'es-toolkit/compat/set';
 import { isEqual } from 'es-toolkit/predicate';
 import { createEmptyContent } from '@/shared/model/emptyContent';
-import {
-  fieldPaths,
-  getFieldValue,
-  isFieldExcluded,
-  listFieldsOfKind,
-} from '@/shared/model/fields';
+import { fieldPaths, getFieldValue, isFieldExcluded } from '@/shared/model/fields';
 import type { FamilyMember, ServiceContent } from '@/shared/model/serviceContent';
 import type { ServiceDraft } from '@/shared/model/serviceDraft';
 import type { Issue } from '@/shared/rules/issue';
 import { resolveProcedures } from '@/shared/rules/procedures';
 import type { RuleSet } from '@/shared/rules/ruleSet';
-import { sanitizeMultilineText, sanitizeText } from '@/shared/text/sanitizeText';
-import { toDateTimeInput } from './createDraft';
-import { normalizePhone, parseField } from '@/lib/parseField';
+import { sanitizeMultilineText } from '@/shared/text/sanitizeText';
+import { createDraftFromContent } from './createDraft';
+import { normalizeName, normalizePhone, parseField } from '@/lib/parseField';
 
 const emptyContent = createEmptyContent();
-const dateTimePaths = listFieldsOfKind('dateTime');
 
 export function normalizeFamilyMember(member: FamilyMember): FamilyMember {
-  return { ...member, name: sanitizeText(member.name), phone: normalizePhone(member.phone) };
+  return { ...member, name: normalizeName(member.name), phone: normalizePhone(member.phone) };
 }
 
 /**
@@ -43,21 +37,21 @@ export function normalizeDraft(
     photo: draft.photo,
   };
   const parseIssues: Issue[] = [];
+  const baseDraft = baseContent && createDraftFromContent(baseContent, ruleSet.timeZone);
 
   for (const path of fieldPaths) {
+    // An unedited field keeps the office's exact value. Typed text could not express the seconds
+    // of an instant, or the hour that daylight saving repeats.
+    if (baseDraft && isEqual(draft.fields[path], baseDraft.fields[path])) {
+      set(content, path, getFieldValue(baseContent, path));
+      continue;
+    }
     const { value, error } = parseField(path, draft.fields[path], ruleSet.timeZone);
     set(content, path, value);
     if (error) parseIssues.push({ ...error, field: path, severity: 'error' });
   }
   for (const path of fieldPaths) {
     if (isFieldExcluded(content, path)) set(content, path, getFieldValue(emptyContent, path));
-  }
-  // Typed text has no seconds and cannot name the repeated hour of daylight saving, so an
-  // unedited date and time keeps the office's exact instant.
-  for (const path of dateTimePaths) {
-    const baseInstant = baseContent && getFieldValue(baseContent, path);
-    if (isEqual(draft.fields[path], toDateTimeInput(baseInstant, ruleSet.timeZone)))
-      set(content, path, baseInstant);
   }
   return { content: { ...content, procedures: resolveProcedures(content, ruleSet) }, parseIssues };
 }
