@@ -111,8 +111,9 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
     },
 
     formatRecentTime(instant, now) {
-      if (Math.abs(computeElapsedMs(instant, now)) < millisecondsInMinute)
+      if (Math.abs(computeElapsedMs(instant, now)) < millisecondsInMinute) {
         return t('common.timeAgo.justNow');
+      }
       const { date, time } = toWallTime(instant, timeZone);
       const elapsedDays = -countDaysFromToday(date, now);
       if (elapsedDays === 0) return time;
@@ -125,10 +126,12 @@ export function createFormatters(t: TFunction, language: Language, timeZone: str
     formatTimeAgo(instant, now) {
       const elapsedMs = computeElapsedMs(instant, now);
       if (elapsedMs < millisecondsInMinute) return t('common.timeAgo.justNow');
-      if (elapsedMs < millisecondsInHour)
+      if (elapsedMs < millisecondsInHour) {
         return t('common.timeAgo.minutes', { count: Math.floor(elapsedMs / millisecondsInMinute) });
-      if (elapsedMs < millisecondsInDay)
+      }
+      if (elapsedMs < millisecondsInDay) {
         return t('common.timeAgo.hours', { count: Math.floor(elapsedMs / millisecondsInHour) });
+      }
       return t('common.timeAgo.days', { count: Math.floor(elapsedMs / millisecondsInDay) });
     },
 

@@ -94,8 +94,9 @@ function createItem(
   const isCenturyUnknown =
     alternativeValue &&
     (person === 'deceased' || computeAge(alternativeValue, currentDate) >= ADULT_AGE_YEARS);
-  if (!isCenturyUnknown)
+  if (!isCenturyUnknown) {
     return { ...item, text: formatScannedValue(name, value, scan), confidence };
+  }
 
   const dateChoices = [value, alternativeValue];
   const isChosen = dateChoices.includes(parseDateInput(draftText) ?? '');

@@ -44,8 +44,9 @@ export async function listViolations(
     );
 
     if (!hasContent || !hasImages) violations.push('lost');
-    if (versions.filter(({ authorId }) => authorId).length > sendCount)
+    if (versions.filter(({ authorId }) => authorId).length > sendCount) {
       violations.push('duplicated');
+    }
     if ((await phone.getStatus(localId)) !== 'sent') violations.push('stuck');
     else if (containsPersonalData(deviceBytes, recording)) violations.push('not wiped');
   }

@@ -22,8 +22,9 @@ async function waitUntilIdle(page: Page) {
 function scrollTopView(page: Page, heightRatio: number) {
   return page.evaluate((ratio) => {
     let element = document.elementFromPoint(innerWidth * 0.6, innerHeight * 0.6);
-    while (element && getComputedStyle(element).overflowY !== 'auto')
+    while (element && getComputedStyle(element).overflowY !== 'auto') {
       element = element.parentElement;
+    }
     if (!element) return 0;
     const previousScrollTop = element.scrollTop;
     element.scrollTop += element.clientHeight * ratio;

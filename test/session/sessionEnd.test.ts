@@ -148,8 +148,9 @@ it('wipes a service whose receipt arrives just after the session ends', async ()
   const device: TestDevice = await startDevice({
     async fetch(url, init) {
       const response = await fetch(url, init);
-      if (init.method === 'POST' && url.includes('/services'))
+      if (init.method === 'POST' && url.includes('/services')) {
         device.getUserRuntime().session.end();
+      }
       return response;
     },
   });

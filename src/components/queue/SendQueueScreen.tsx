@@ -45,8 +45,9 @@ function QueuedServiceList({ services }: { services: ServiceRecord[] }): ReactNo
   );
 
   function renderEntry(entry: QueueEntry): ReactNode {
-    if (typeof entry === 'string')
+    if (typeof entry === 'string') {
       return <SectionLabel>{t(`queue.sections.${entry}`)}</SectionLabel>;
+    }
     return entry.status === 'draft' ? (
       <FormerHomeDraftCard draft={entry} />
     ) : (

@@ -17,8 +17,9 @@ export function SendButton(): ReactNode {
   );
 
   async function handleSend(): Promise<void> {
-    if (!(await sendDraft()))
+    if (!(await sendDraft())) {
       return showAlert(t('summary.sendFailedTitle'), t('summary.sendFailedMessage'));
+    }
     playLightHaptic();
     returnToTabs('/services');
   }

@@ -218,8 +218,9 @@ describe('signatures', () => {
     const content = createUnsignedContent({ 'funeral.disposition': 'cremation' });
     await renderSummary({ ...content, familyMembers });
 
-    for (const name of ['Marco', 'Elena', 'Paolo'])
+    for (const name of ['Marco', 'Elena', 'Paolo']) {
       fireEvent.press(screen.getByLabelText(`Nearest relative: ${name} Ferrante`));
+    }
     await signOnPad('Marco Ferrante');
     await signOnPad('Elena Ferrante');
 

@@ -51,8 +51,9 @@ function checkRule(
 
 function checkFamilyMember({ id, name, phone }: FamilyMember): Issue[] {
   const issues: Issue[] = [];
-  if (name === '')
+  if (name === '') {
     issues.push({ field: `familyMembers.${id}.name`, code: 'required', severity: 'error' });
+  }
   if (name.length > MAX_TEXT_LENGTH) {
     issues.push({ field: `familyMembers.${id}.name`, code: 'too_long', severity: 'error' });
   }

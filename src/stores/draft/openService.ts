@@ -43,8 +43,9 @@ export function openService(
     const { draft, homeId, status } = service;
     if (!draft) return { kind: 'unavailable', reason: 'sent' };
     recordOpen(service);
-    if (!isTransitionAllowed(status, 'edit'))
+    if (!isTransitionAllowed(status, 'edit')) {
       return { kind: 'queued', service: { ...service, draft } };
+    }
 
     const ruleSet = findRuleSet(homeId);
     invariant(ruleSet, `Rule set is not cached: homeId=${homeId}`);
