@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const untranspiledPackages = ['@shopify', '@gorhom', 'mrz'];
@@ -22,6 +23,8 @@ function createProject(platform, testMatch) {
 }
 
 module.exports = {
+  // Each worker loads the whole app and CanvasKit into memory.
+  maxWorkers: Math.min(availableParallelism(), 3),
   testTimeout: 120_000,
   projects: [
     createProject('android', ['**/*.test.tsx']),
